@@ -1,0 +1,11 @@
+export type DeviceEvent = 'background' | 'foreground' | 'memoryWarning';
+
+export interface Device {
+  readonly appVersion: string;
+  /** Whether a job that needs this many bytes is likely to get the app killed. */
+  isMemoryLow(neededBytes: number): Promise<boolean>;
+  /** Returns the function that stops listening. */
+  on(event: DeviceEvent, listener: () => void): () => void;
+  /** The light haptic of a control passing a detent. */
+  tick(): void;
+}

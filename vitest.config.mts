@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,modules,dev,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/phone/**'],
+    setupFiles: ['test/support/seed.ts'],
+    // Loading Skia and building the schemas once for each worker halves the run.
+    isolate: false,
+    testTimeout: 60_000,
+  },
+});
