@@ -1,0 +1,98 @@
+import { type } from 'arktype';
+import { lineageOf } from '../../domain/backup/revision';
+import { customPreset, type CustomPreset } from '../../domain/collection/custom-preset';
+import { partialLookSchema } from '../../domain/recipe/schema';
+import type { Database, SqlValue } from '../../ports/database';
+
+const revisionText = type('string.json.parse').to({ id: 'string', earlier: 'string[]' });
+
+const presetRow = type({
+  id: 'string',
+  name: 'string',
+  recipe: type('string.json.parse').to(partialLookSchema),
+  pack: 'string | null',
+  favorite: type('0 | 1').pipe((flag) => flag === 1),
+  starredAt: 'number',
+  revision: revisionText,
+  createdAt: 'number',
+  updatedAt: 'number',
+  deletedAt: 'number | null',
+}).onUndeclaredKey('delete');
+
+const columns: Readonly<Record<string, (preset: CustomPreset) => SqlValue>> = {
+  id: (preset) => preset.id,
+  name: (preset) => preset.name,
+  recipe: (preset) => JSON.stringify(preset.recipe),
+  lut: (preset) => preset.recipe.lut?.hash ?? null,
+  pack: (preset) => preset.pack,
+  favorite: (preset) => Number(preset.favorite),
+  starredAt: (preset) => preset.starredAt,
+  revision: (preset) => JSON.stringify(preset.revision),
+  createdAt: (preset) => preset.createdAt,
+  updatedAt: (preset) => preset.updatedAt,
+  deletedAt: (preset) => preset.deletedAt,
+};
+const columnNames = Object.keys(columns);
+
+/** The rows travel as one JSON array, so that a pack of thousands is a single statement. */
+const UPSERT = `
+  INSERT INTO presets (${columnNames.join()})
+  SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`;
+
+const HAS_ID = 'id IN (SELECT value FROM json_each(?))';
+
+export interface StoredPresets {
+  /** Newest first, the recently deleted among them. */
+  readonly presets: readonly CustomPreset[];
+  /** Rows that cannot be read. They are left as they are. */
+  readonly damagedCount: number;
+  readonly changeCount: number;
+}
+
+export async function readPresetRows(database: Database): Promise<StoredPresets> {
+  const rows = await database.run('SELECT * FROM presets ORDER BY position DESC');
+  const presets = rows.flatMap((row) => {
+    const record = presetRow(row);
+    return record instanceof type.errors ? [] : [customPreset(record)];
+  });
+  const [changes] = await database.run('SELECT total(count) AS count FROM presetChanges');
+  return {
+    presets,
+    damagedCount: rows.length - presets.length,
+    changeCount: Number(changes.count),
+  };
+}
+
+/** Adds or replaces rows, given newest first, and counts that as one change. */
+export async function writePresetRows(
+  transaction: Database,
+  presets: readonly CustomPreset[],
+): Promise<void> {
+  const rows = presets.map((preset) => Object.values(columns).map((valueOf) => valueOf(preset)));
+  const ids = JSON.stringify(presets.map(({ id }) => id));
+  await transaction.run(UPSERT, [JSON.stringify(rows.reverse())]);
+  await transaction.run(`DELETE FROM deletedPresets WHERE ${HAS_ID}`, [ids]);
+  await transaction.run(
+    `INSERT INTO deletedPresets (id, revision)
+     SELECT id, revision FROM presets WHERE deletedAt IS NOT NULL AND ${HAS_ID}`,
+    [ids],
+  );
+  await transaction.run('UPDATE presetChanges SET count = count + 1');
+}
+
+export async function erasePresetRows(
+  transaction: Database,
+  ids: readonly string[],
+): Promise<void> {
+  await transaction.run(`DELETE FROM presets WHERE ${HAS_ID}`, [JSON.stringify(ids)]);
+}
+
+/** Every revision of every preset that was deleted on this device. */
+export async function readDeletedIds(database: Database): Promise<string[]> {
+  const rows = await database.run('SELECT revision FROM deletedPresets');
+  return rows.flatMap((row) => {
+    const revision = revisionText(row.revision);
+    return revision instanceof type.errors ? [] : lineageOf(revision);
+  });
+}
