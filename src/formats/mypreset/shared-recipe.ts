@@ -1,0 +1,59 @@
+import { type } from 'arktype';
+import { clamp } from '../../domain/numbers';
+import { basicParameters, groups } from '../../domain/recipe/parameters';
+import { neutralRecipe, type PartialLook } from '../../domain/recipe/recipe';
+import { partialLookSchema } from '../../domain/recipe/schema';
+import { pickGroups } from '../../domain/recipe/values';
+import { invalidPreset } from '../refusals';
+import { curveThrough } from '../curve-points';
+
+const LOWEST_KELVIN = 2000;
+const HIGHEST_KELVIN = 50_000;
+/** The white of sRGB, which a processed photo is already balanced to. */
+const NEUTRAL_KELVIN = 6500;
+const MIREDS = 1_000_000;
+
+/** One step of the slider is one mired. As in a raw converter, more kelvin is warmer. */
+function temperatureOffset(value: unknown): unknown {
+  if (typeof value !== 'number' || value < LOWEST_KELVIN || value > HIGHEST_KELVIN) return value;
+  const { min, max } = basicParameters.temperature;
+  return clamp(Math.round(MIREDS / NEUTRAL_KELVIN - MIREDS / value), min, max) + 0;
+}
+
+const points = type({ x: 'number', y: 'number' }).array();
+const tint = type({ 'hue?': 'unknown', 'sat?': 'unknown' });
+
+const wholeCurve = (value: unknown): unknown =>
+  points.allows(value) ? curveThrough(value) : value;
+
+function wholeTint(value: unknown): unknown {
+  if (!tint.allows(value)) return value;
+  const { hue, sat } = { ...neutralRecipe.grading.shadows, ...value };
+  return { hue, sat };
+}
+
+type Conversion = (value: unknown) => unknown;
+
+const record = type('Record<string, unknown>');
+
+const within =
+  (conversions: Readonly<Record<string, Conversion>>): Conversion =>
+  (value) => {
+    if (!record.allows(value) || Array.isArray(value)) return value;
+    const named = Object.entries(conversions).filter(([key]) => key in value);
+    return { ...value, ...Object.fromEntries(named.map(([key, to]) => [key, to(value[key])])) };
+  };
+
+/** What the format allows beyond our own recipes: kelvin, loose curve points and half a tint. */
+const normalize = within({
+  basic: within({ temperature: temperatureOffset }),
+  curves: within({ luma: wholeCurve, r: wholeCurve, g: wholeCurve, b: wholeCurve }),
+  grading: within({ shadows: wholeTint, highlights: wholeTint }),
+});
+
+/** The look in a file's recipe. Crop, masks and unknown fields are dropped. */
+export function readSharedRecipe(recipe: object): PartialLook {
+  const look = partialLookSchema(normalize(recipe));
+  if (look instanceof type.errors) throw invalidPreset(`recipe.${look.issues[0].message}`);
+  return pickGroups(look, groups);
+}

@@ -1,0 +1,10 @@
+import { cubeFormat } from './cube/cube-format';
+import { extensionOf } from './file-name';
+import { mypresetFormat } from './mypreset/mypreset';
+import type { PresetFormat } from './preset-format';
+
+/** Every format that imports. Of one look in several formats, a pack keeps the first. */
+export const presetFormats: readonly PresetFormat[] = [mypresetFormat, cubeFormat];
+
+export const formatNamed = (path: string): PresetFormat | undefined =>
+  presetFormats.find((format) => format.extensions.includes(extensionOf(path)));
