@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** The tick that a control gives at a detent. */
+export const HapticsContext = createContext<(() => void) | null>(null);
