@@ -9,6 +9,8 @@ export interface Codecs {
    * sRGB or tagged with its profile. Null when the platform cannot read it either.
    */
   convert(bytes: Uint8Array, extension: string): Promise<Uint8Array | null>;
+  /** Skia's decoder. The image is a raster, decoded once; null when Skia cannot read the bytes. */
+  decode(bytes: Uint8Array): Promise<SkImage | null>;
   /** Skia's encoder for a raster image. It blocks its thread, so a phone runs it on another. */
   encode(image: SkImage, encoding: Encoding): Promise<Uint8Array>;
 }

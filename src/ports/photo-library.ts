@@ -13,6 +13,8 @@ export interface PhotoLibrary {
   requestAccess(): Promise<PhotoAccess>;
   /** Empty when the user cancels. */
   pick(options: { readonly multiple: boolean }): Promise<PickedPhoto[]>;
+  /** What was picked while Android had killed the app behind its picker. Given only once. */
+  interruptedPick(): Promise<PickedPhoto[]>;
   /** False only means "deleted" under full access: limited access hides photos too. */
   has(assetId: string): Promise<boolean>;
   /** A fresh copy of a photo that was picked before, or null when it cannot be had. */

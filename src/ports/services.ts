@@ -1,5 +1,6 @@
 import type { Skia } from '@shopify/react-native-skia';
 import type { Limits } from '../domain/limits';
+import type { Assets } from './assets';
 import type { Clock } from './clock';
 import type { CloudBackup } from './cloud-backup';
 import type { Codecs } from './codecs';
@@ -17,6 +18,7 @@ export interface Services {
   readonly skia: typeof Skia;
   readonly database: Database;
   readonly files: Files;
+  readonly assets: Assets;
   readonly photoLibrary: PhotoLibrary;
   readonly codecs: Codecs;
   readonly documents: Documents;
