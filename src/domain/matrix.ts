@@ -1,11 +1,26 @@
-import type { Point } from './plane';
+import type { Point, Rect } from './plane';
 
 /** A projective map of the plane: nine numbers, row by row, as Skia takes them. */
 export type Matrix = readonly number[];
 
+export const identityMatrix: Matrix = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+
 export const translation = (x: number, y: number): Matrix => [1, 0, x, 0, 1, y, 0, 0, 1];
 
 export const scaling = (x: number, y: number): Matrix => [x, 0, 0, 0, y, 0, 0, 0, 1];
+
+/** From 0…1 of a rectangle to the plane that it lies in. */
+export const placing = ({ x, y, width, height }: Rect): Matrix => [
+  width,
+  0,
+  x,
+  0,
+  height,
+  y,
+  0,
+  0,
+  1,
+];
 
 /** Clockwise on a screen, where y runs down. */
 export function rotation(degrees: number): Matrix {
@@ -27,7 +42,7 @@ const product = (left: Matrix, right: Matrix): Matrix =>
 
 /** The map that takes the steps in the order given. */
 export const chain = (...steps: readonly Matrix[]): Matrix =>
-  steps.reduce((sofar, step) => product(step, sofar), scaling(1, 1));
+  steps.reduce((sofar, step) => product(step, sofar), identityMatrix);
 
 export function invert([a, b, c, d, e, f, g, h, i]: Matrix): Matrix {
   const adjugate = [

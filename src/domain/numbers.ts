@@ -9,6 +9,9 @@ export function smoothstep(from: number, to: number, value: number): number {
   return t * t * (3 - 2 * t);
 }
 
+/** Too fine to see in a stop, a curve or a position, and coarse enough to drop rounding error. */
+export const FINE_STEP = 0.000001;
+
 /** The nearest multiple of `step`, free of binary dust (0.30000000000000004) and of −0. */
 export const roundTo = (value: number, step: number): number =>
   Number((Math.round(value / step) * step).toFixed(6)) + 0;

@@ -1,4 +1,4 @@
-import { chain, invert, scaling, translation, type Matrix } from '../matrix';
+import { chain, invert, placing, type Matrix } from '../matrix';
 import { clamp } from '../numbers';
 import { scaleSize, type Rect, type Size } from '../plane';
 import type { Crop } from '../recipe/recipe';
@@ -47,9 +47,5 @@ function frameOnPixels(crop: Crop, source: Size): Rect {
 /** From 0…1 of the cropped frame to 0…1 of the source. */
 export function frameToSource(crop: Crop, source: Size): Matrix {
   const frame = isTilted(crop) ? frameOf(crop, source) : frameOnPixels(crop, source);
-  return chain(
-    scaling(frame.width, frame.height),
-    translation(frame.x, frame.y),
-    invert(sourceToEasel(crop, source)),
-  );
+  return chain(placing(frame), invert(sourceToEasel(crop, source)));
 }

@@ -1,4 +1,4 @@
-import { mix, roundTo } from '../numbers';
+import { FINE_STEP, mix, roundTo } from '../numbers';
 import { keysOf, recordOf } from '../records';
 import {
   bandParameters,
@@ -21,9 +21,6 @@ interface Field<Value> {
   /** The value at a strength of 0…1. */
   readonly fade: (value: Value, strength: number) => Value;
 }
-
-/** Fine enough that a faded stop or curve point shows no step. */
-const FINE_STEP = 0.000001;
 
 const keep = <Value>(value: Value): Value => value;
 
