@@ -1,0 +1,119 @@
+import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
+import type { Limits } from '../domain/limits';
+import type { Pixels } from '../domain/pixels';
+import { longEdge, type Rect } from '../domain/plane';
+import { inputsOf, type Generated, type Input, type Pass } from './layer';
+import { LayerCache, type Piece } from './layer-cache';
+import { Offscreen } from './offscreen';
+import { Programs } from './programs';
+import { imageFromPixels } from './raster';
+import { allOf, footprintOf, tilesOf, union, widened } from './regions';
+import { samplerOf } from './sampler';
+import { AlphaType, BlendMode, TileMode, type SkiaApi } from './skia';
+
+/** A Gaussian has faded to nothing at this many sigmas. */
+const BLUR_REACH = 3;
+
+export type RenderLimits = Pick<Limits, 'textureEdge' | 'tileEdge'>;
+
+/** Draws any region of a pass, after making the pieces of other layers that it reads. */
+export class Painter {
+  private readonly cache = new LayerCache();
+  private readonly programs: Programs;
+  private readonly offscreen: Offscreen;
+
+  constructor(
+    private readonly skia: SkiaApi,
+    private readonly limits: RenderLimits,
+  ) {
+    this.programs = new Programs(skia);
+    this.offscreen = new Offscreen(skia, Math.min(limits.tileEdge, limits.textureEdge));
+  }
+
+  draw(canvas: SkCanvas, pass: Pass, region: Rect): void {
+    this.withDrawing(pass, region, BlendMode.SrcOver, (draw) => draw(canvas));
+  }
+
+  pixelsOf(pass: Pass, region: Rect, alphaType: AlphaType = AlphaType.Unpremul): Pixels {
+    const padding = Math.ceil(BLUR_REACH * (pass.blur ?? 0));
+    const padded = widened(region, { x: padding, y: padding });
+    return this.withDrawing(pass, padded, BlendMode.Src, (draw) =>
+      this.offscreen.capture(region, alphaType, draw),
+    );
+  }
+
+  forget(): void {
+    this.cache.clear();
+  }
+
+  dispose(): void {
+    this.cache.clear();
+    this.programs.dispose();
+    this.offscreen.dispose();
+  }
+
+  /** Every input is ready before anything is drawn, because making one takes the surface. */
+  private withDrawing<Result>(
+    pass: Pass,
+    region: Rect,
+    blendMode: BlendMode,
+    use: (draw: (canvas: SkCanvas) => void) => Result,
+  ): Result {
+    const parts = this.partsOf(pass, region).map((part) => ({ part, paint: this.skia.Paint() }));
+    try {
+      for (const { part, paint } of parts) {
+        paint.setAntiAlias(false);
+        paint.setBlendMode(blendMode);
+        this.load(paint, pass, part);
+      }
+      return use((canvas) => parts.forEach(({ part, paint }) => canvas.drawRect(part, paint)));
+    } finally {
+      parts.forEach(({ paint }) => paint.dispose());
+    }
+  }
+
+  /** An image over the texture limit would draw blank, with no error. */
+  private partsOf(pass: Pass, region: Rect): Rect[] {
+    const fits = (input: Input): boolean =>
+      !input.reach || longEdge(footprintOf(input, region)) <= this.limits.textureEdge;
+    if (inputsOf(pass).every(fits)) return [region];
+    if (longEdge(region) <= 1) throw new Error('An effect reaches past the largest texture');
+    const quarters = tilesOf(region, Math.ceil(longEdge(region) / 2));
+    return quarters.flatMap((quarter) => this.partsOf(pass, quarter));
+  }
+
+  private load(paint: SkPaint, pass: Pass, region: Rect): void {
+    const inputs = inputsOf(pass);
+    const samplers: SkShader[] = [];
+    try {
+      for (const input of inputs) {
+        samplers.push(samplerOf(this.skia, input, this.pieceFor(input, inputs, region)));
+      }
+      const shader = this.programs.shaderOf(pass, samplers);
+      paint.setShader(shader);
+      shader.dispose();
+    } finally {
+      samplers.forEach((sampler) => sampler.dispose());
+    }
+    if (!pass.blur) return;
+    const blur = this.skia.ImageFilter.MakeBlur(pass.blur, pass.blur, TileMode.Decal, null);
+    paint.setImageFilter(blur);
+    blur.dispose();
+  }
+
+  /** Steps that read the same layer share one piece of it. */
+  private pieceFor({ layer }: Input, inputs: readonly Input[], region: Rect): Piece {
+    if (layer.kind === 'bitmap') return { image: layer.image, region: allOf(layer.size) };
+    const needed = inputs
+      .filter((input) => input.layer === layer)
+      .map((input) => footprintOf(input, region))
+      .reduce(union);
+    return this.cache.pieceOf(layer, needed, () => this.imageOf(layer, needed));
+  }
+
+  private imageOf(layer: Pass | Generated, region: Rect): SkImage {
+    if (layer.kind === 'generated') return layer.generate(this.skia, region);
+    const pixels = this.pixelsOf(layer, region, AlphaType.Premul);
+    return imageFromPixels(this.skia, pixels, AlphaType.Premul);
+  }
+}

@@ -1,0 +1,30 @@
+/** The SkSL that every step can use. */
+export const prelude = `
+  // A point of the cropped frame, from its top left. On a frame's border it lies outside.
+  struct Place {
+    float2 pixel;       // at the scale being drawn
+    float2 frame;       // 0 to 1 across and down
+    float2 shortEdges;  // the same at any scale, and circles stay round
+  };
+
+  float luma(float3 rgb) { return dot(rgb, float3(0.2126, 0.7152, 0.0722)); }
+  float brightest(float3 rgb) { return max(rgb.r, max(rgb.g, rgb.b)); }
+  float darkest(float3 rgb) { return min(rgb.r, min(rgb.g, rgb.b)); }
+
+  float3 toLinear(float3 rgb) {
+    float3 curved = pow((max(rgb, 0.0) + 0.055) / 1.055, float3(2.4));
+    return mix(rgb / 12.92, curved, step(0.04045, rgb));
+  }
+
+  float3 toSrgb(float3 light) {
+    float3 curved = 1.055 * pow(max(light, 0.0031308), float3(1.0 / 2.4)) - 0.055;
+    return mix(light * 12.92, curved, step(0.0031308, light));
+  }
+
+  float4 unpremultiplied(float4 color) { return float4(color.rgb / max(color.a, 0.0001), color.a); }
+
+  float2 project(float3x3 rows, float2 point) {
+    float3 projected = float3(point, 1.0) * rows;
+    return projected.xy / projected.z;
+  }
+`;

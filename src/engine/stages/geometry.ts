@@ -1,0 +1,108 @@
+import { cornersOf } from '../../domain/crop/picture';
+import { chain, mapPoint, scaling, type Matrix } from '../../domain/matrix';
+import { distance, type Size } from '../../domain/plane';
+import { bitmapOf, passOf, type Input, type Layer, type Step } from '../layer';
+import { serialOf } from '../layer-cache';
+import { allOf } from '../regions';
+import type { Original, Source } from '../scene';
+
+/** Densities are pixels of the source across one pixel drawn. */
+const LEAST_PREVIEW_DENSITY = 1.5;
+/** Past this a cubic skips pixels, and fine patterns alias. */
+const MOST_CUBIC_DENSITY = 1.3;
+/** Past this the four samples of `SHRINK` leave gaps. */
+const MOST_SHRINK_DENSITY = 3.2;
+/** In pixels. A frame that is this close to the source's grid is copied, not resampled. */
+const GRID_TOLERANCE = 0.01;
+
+const COPY = `
+  float4 $apply(float4 color, Place at) { return unpremultiplied($photo.eval(at.pixel)); }
+`;
+
+const SHRINK = `
+  const float $spread = 0.27;
+
+  float4 $apply(float4 color, Place at) {
+    float4 sum = $photo.eval(at.pixel + float2(-$spread, -$spread))
+               + $photo.eval(at.pixel + float2($spread, -$spread))
+               + $photo.eval(at.pixel + float2(-$spread, $spread))
+               + $photo.eval(at.pixel + float2($spread, $spread));
+    return unpremultiplied(sum / 4.0);
+  }
+`;
+
+export const copyStep = (photo: Input): Step => ({ name: 'copy', sksl: COPY, inputs: { photo } });
+
+const through = (layer: Layer, matrix: Matrix, filter: Input['filter']): Input => ({
+  layer,
+  matrix,
+  filter,
+  reach: { x: 0, y: 0 },
+});
+
+/** The greatest anywhere in the frame: perspective packs the far edge more tightly. */
+function densityOf(matrix: Matrix, size: Size): number {
+  const steps = cornersOf(allOf(size)).flatMap(({ x, y }) => [
+    distance(mapPoint(matrix, { x, y }), mapPoint(matrix, { x: x + 1, y })),
+    distance(mapPoint(matrix, { x, y }), mapPoint(matrix, { x, y: y + 1 })),
+  ]);
+  return Math.max(...steps);
+}
+
+function snappedToGrid(matrix: Matrix, size: Size): Matrix | null {
+  const snapped = matrix.map(Math.round);
+  const isOnGrid = cornersOf(allOf(size)).every(
+    (corner) => distance(mapPoint(matrix, corner), mapPoint(snapped, corner)) < GRID_TOLERANCE,
+  );
+  return isOnGrid && densityOf(snapped, size) === 1 ? snapped : null;
+}
+
+/** One sample between four pixels is their exact mean. */
+function halved(layer: Layer): Layer {
+  const size = { width: Math.ceil(layer.size.width / 2), height: Math.ceil(layer.size.height / 2) };
+  return passOf(size, copyStep(through(layer, scaling(2, 2), 'linear')));
+}
+
+/** Resampling is a pass of its own, so that it is done once and not in every frame of a drag. */
+function resampled(layer: Layer, matrix: Matrix, size: Size): Input {
+  const snapped = snappedToGrid(matrix, size);
+  if (snapped) return through(layer, snapped, 'nearest');
+  const density = densityOf(matrix, size);
+  if (density > MOST_SHRINK_DENSITY) {
+    return resampled(halved(layer), chain(matrix, scaling(0.5, 0.5)), size);
+  }
+  const step =
+    density > MOST_CUBIC_DENSITY
+      ? { name: 'shrink', sksl: SHRINK, inputs: { photo: through(layer, matrix, 'linear') } }
+      : copyStep(through(layer, matrix, 'cubic'));
+  return through(passOf(size, step), scaling(1, 1), 'nearest');
+}
+
+/** `toSource` takes 0…1 of the result to 0…1 of the layer. */
+const inPixels = (toSource: Matrix, size: Size, layer: Layer): Matrix =>
+  chain(
+    scaling(1 / size.width, 1 / size.height),
+    toSource,
+    scaling(layer.size.width, layer.size.height),
+  );
+
+export function croppedOriginal(original: Original, toSource: Matrix, size: Size): Input {
+  const layer: Layer = {
+    kind: 'generated',
+    size: original.size,
+    name: 'original',
+    key: serialOf(original.readRegion),
+    generate: (_, region) => original.readRegion(region),
+  };
+  return resampled(layer, inPixels(toSource, size, layer), size);
+}
+
+/** The cropped frame at `size`: from the preview copy where that is fine enough. */
+export function croppedPhoto(source: Source, toSource: Matrix, size: Size): Input {
+  const { readRegion } = source;
+  const preview = bitmapOf(source.preview);
+  const toPreview = inPixels(toSource, size, preview);
+  return readRegion && densityOf(toPreview, size) < LEAST_PREVIEW_DENSITY
+    ? croppedOriginal({ size: source.size, readRegion }, toSource, size)
+    : resampled(preview, toPreview, size);
+}
