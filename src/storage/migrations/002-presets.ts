@@ -1,11 +1,9 @@
 export const presetsMigration: readonly string[] = [
-  // `lut` repeats the recipe's hash, so that a damaged recipe does not cost the preset its file.
   `CREATE TABLE presets (
     position INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
     name TEXT NOT NULL,
     recipe TEXT NOT NULL,
-    lut TEXT,
     pack TEXT,
     favorite INTEGER NOT NULL,
     starredAt INTEGER NOT NULL,
@@ -22,7 +20,6 @@ export const presetsMigration: readonly string[] = [
   `CREATE TABLE clipboard (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     recipe TEXT NOT NULL,
-    lut TEXT,
     copiedAt INTEGER NOT NULL
   )`,
 ];

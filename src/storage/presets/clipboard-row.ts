@@ -1,24 +1,29 @@
 import { type } from 'arktype';
 import type { PartialLook } from '../../domain/recipe/recipe';
 import { partialLookSchema } from '../../domain/recipe/schema';
-import type { Database } from '../../ports/database';
+import type { Connection } from '../connection';
+import type { SweptTable } from '../swept-table';
 
 const clipboardRow = type({ recipe: type('string.json.parse').to(partialLookSchema) });
 
-export async function readClipboardRow(database: Database): Promise<PartialLook | null> {
-  const [row] = await database.run('SELECT recipe FROM clipboard');
+export async function readClipboardRow(connection: Connection): Promise<PartialLook | null> {
+  const [row] = await connection.query('SELECT recipe FROM clipboard');
   const copied = clipboardRow(row);
   return copied instanceof type.errors ? null : copied.recipe;
 }
 
 export async function writeClipboardRow(
-  database: Database,
+  connection: Connection,
   look: PartialLook,
   copiedAt: number,
 ): Promise<void> {
-  await database.run('REPLACE INTO clipboard (id, recipe, lut, copiedAt) VALUES (1, ?, ?, ?)', [
+  await connection.query('REPLACE INTO clipboard (id, recipe, copiedAt) VALUES (1, ?, ?)', [
     JSON.stringify(look),
-    look.lut?.hash ?? null,
     copiedAt,
   ]);
 }
+
+export const clipboardTable: SweptTable = {
+  name: 'clipboard',
+  isReadable: (row) => !(clipboardRow(row) instanceof type.errors),
+};

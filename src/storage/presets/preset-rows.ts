@@ -1,8 +1,14 @@
 import { type } from 'arktype';
 import { lineageOf } from '../../domain/backup/revision';
-import { customPreset, type CustomPreset } from '../../domain/collection/custom-preset';
+import {
+  customPreset,
+  TIME_IN_RECENTLY_DELETED,
+  type CustomPreset,
+} from '../../domain/collection/custom-preset';
 import { partialLookSchema } from '../../domain/recipe/schema';
 import type { Database, SqlValue } from '../../ports/database';
+import type { Connection } from '../connection';
+import type { SweptTable } from '../swept-table';
 
 const revisionText = type('string.json.parse').to({ id: 'string', earlier: 'string[]' });
 
@@ -23,7 +29,6 @@ const columns: Readonly<Record<string, (preset: CustomPreset) => SqlValue>> = {
   id: (preset) => preset.id,
   name: (preset) => preset.name,
   recipe: (preset) => JSON.stringify(preset.recipe),
-  lut: (preset) => preset.recipe.lut?.hash ?? null,
   pack: (preset) => preset.pack,
   favorite: (preset) => Number(preset.favorite),
   starredAt: (preset) => preset.starredAt,
@@ -41,6 +46,8 @@ const UPSERT = `
   ON CONFLICT (id) DO UPDATE SET ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`;
 
 const HAS_ID = 'id IN (SELECT value FROM json_each(?))';
+const REMEMBER_DELETED = `REPLACE INTO deletedPresets SELECT id, revision FROM presets WHERE ${HAS_ID}`;
+const COUNT_CHANGE = 'UPDATE presetChanges SET count = count + 1';
 
 export interface StoredPresets {
   /** Newest first, the recently deleted among them. */
@@ -50,13 +57,13 @@ export interface StoredPresets {
   readonly changeCount: number;
 }
 
-export async function readPresetRows(database: Database): Promise<StoredPresets> {
-  const rows = await database.run('SELECT * FROM presets ORDER BY position DESC');
+export async function readPresetRows(connection: Connection): Promise<StoredPresets> {
+  const rows = await connection.query('SELECT * FROM presets ORDER BY position DESC');
   const presets = rows.flatMap((row) => {
     const record = presetRow(row);
     return record instanceof type.errors ? [] : [customPreset(record)];
   });
-  const [changes] = await database.run('SELECT total(count) AS count FROM presetChanges');
+  const [changes] = await connection.query('SELECT total(count) AS count FROM presetChanges');
   return {
     presets,
     damagedCount: rows.length - presets.length,
@@ -64,35 +71,42 @@ export async function readPresetRows(database: Database): Promise<StoredPresets>
   };
 }
 
-/** Adds or replaces rows, given newest first, and counts that as one change. */
-export async function writePresetRows(
-  transaction: Database,
+/** Adds or replaces rows, given newest first, as one change. */
+export function writePresetRows(
+  connection: Connection,
   presets: readonly CustomPreset[],
 ): Promise<void> {
   const rows = presets.map((preset) => Object.values(columns).map((valueOf) => valueOf(preset)));
-  const ids = JSON.stringify(presets.map(({ id }) => id));
-  await transaction.run(UPSERT, [JSON.stringify(rows.reverse())]);
-  await transaction.run(`DELETE FROM deletedPresets WHERE ${HAS_ID}`, [ids]);
-  await transaction.run(
-    `INSERT INTO deletedPresets (id, revision)
-     SELECT id, revision FROM presets WHERE deletedAt IS NOT NULL AND ${HAS_ID}`,
-    [ids],
-  );
-  await transaction.run('UPDATE presetChanges SET count = count + 1');
+  const idList = JSON.stringify(presets.map(({ id }) => id));
+  return connection.transaction(async (database) => {
+    await database.run(UPSERT, [JSON.stringify(rows.reverse())]);
+    await database.run(`DELETE FROM deletedPresets WHERE ${HAS_ID}`, [idList]);
+    await database.run(`${REMEMBER_DELETED} AND deletedAt IS NOT NULL`, [idList]);
+    await database.run(COUNT_CHANGE);
+  });
 }
 
-export async function erasePresetRows(
-  transaction: Database,
-  ids: readonly string[],
-): Promise<void> {
-  await transaction.run(`DELETE FROM presets WHERE ${HAS_ID}`, [JSON.stringify(ids)]);
+export function erasePresetRows(connection: Connection, ids: readonly string[]): Promise<void> {
+  const idList = JSON.stringify(ids);
+  return connection.transaction(async (database) => {
+    await database.run(REMEMBER_DELETED, [idList]);
+    await database.run(`DELETE FROM presets WHERE ${HAS_ID}`, [idList]);
+    await database.run(COUNT_CHANGE);
+  });
 }
 
 /** Every revision of every preset that was deleted on this device. */
-export async function readDeletedIds(database: Database): Promise<string[]> {
-  const rows = await database.run('SELECT revision FROM deletedPresets');
+export async function readDeletedIds(connection: Connection): Promise<string[]> {
+  const rows = await connection.query('SELECT revision FROM deletedPresets');
   return rows.flatMap((row) => {
     const revision = revisionText(row.revision);
     return revision instanceof type.errors ? [] : lineageOf(revision);
   });
 }
+
+export const presetsTable: SweptTable = {
+  name: 'presets',
+  expire: (database, now) =>
+    database.run('DELETE FROM presets WHERE deletedAt <= ?', [now - TIME_IN_RECENTLY_DELETED]),
+  isReadable: (row) => !(presetRow(row) instanceof type.errors),
+};
