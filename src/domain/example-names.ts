@@ -12,3 +12,6 @@ export const exampleNames = [
 ] as const;
 
 export type ExampleName = (typeof exampleNames)[number];
+
+/** Presets are edited on this one: it has sky, foliage, gray rock, white snow and deep shade. */
+export const NEUTRAL_SAMPLE: ExampleName = 'mountains';

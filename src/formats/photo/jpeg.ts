@@ -1,0 +1,67 @@
+import { strToU8 } from 'fflate';
+import type { Size } from '../../domain/plane';
+import { bigEndian16, hasSignature, joinBytes, viewOf } from './binary';
+import type { PhotoHeader } from './photo-header';
+import { srgbProfile } from './srgb-profile';
+
+const MARKER_PREFIX = 0xff;
+const START_OF_IMAGE = 0xd8;
+const END_OF_IMAGE = 0xd9;
+const JFIF = 0xe0;
+const EXIF = 0xe1;
+const PROFILE = 0xe2;
+const FRAME_HEADERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca, 0xcb];
+
+interface Segment {
+  readonly marker: number;
+  readonly start: number;
+}
+
+/** Stuffing, padding and restart markers: they stand in the coded pixels and have no length. */
+const isFiller = (marker: number): boolean =>
+  marker === 0 || marker === MARKER_PREFIX || (marker >= 0xd0 && marker <= START_OF_IMAGE);
+
+/** Stops with the first picture, so a gain map or a motion photo's video is never read. */
+function* segmentsOf(bytes: Uint8Array): Generator<Segment> {
+  let start = 0;
+  while (start !== -1 && start + 1 < bytes.length) {
+    const marker = bytes[start + 1];
+    if (!isFiller(marker)) yield { marker, start };
+    if (marker === END_OF_IMAGE) return;
+    const length = isFiller(marker) ? 1 : 2 + viewOf(bytes).getUint16(start + 2);
+    start = bytes.indexOf(MARKER_PREFIX, start + length);
+  }
+}
+
+export function readJpegHeader(bytes: Uint8Array): PhotoHeader | null {
+  if (!hasSignature(bytes, '\xff\xd8\xff')) return null;
+  const view = viewOf(bytes);
+  const segments = [...segmentsOf(bytes)];
+  const frame = segments.find(({ marker }) => FRAME_HEADERS.includes(marker));
+  const size: Size | null = frame
+    ? { width: view.getUint16(frame.start + 7), height: view.getUint16(frame.start + 5) }
+    : null;
+  return { format: 'JPEG', size, isWhole: segments.some(({ marker }) => marker === END_OF_IMAGE) };
+}
+
+const segment = (marker: number, label: string, body: Uint8Array): Uint8Array =>
+  joinBytes(
+    [MARKER_PREFIX, marker],
+    bigEndian16(2 + label.length + body.length),
+    strToU8(label),
+    body,
+  );
+
+/** Replaces the encoder's own headers, which differ from host to host, with EXIF and sRGB. */
+export function tagJpeg(bytes: Uint8Array, exif: Uint8Array): Uint8Array {
+  for (const { marker, start } of segmentsOf(bytes)) {
+    if ([JFIF, EXIF, PROFILE].includes(marker)) continue;
+    return joinBytes(
+      [MARKER_PREFIX, START_OF_IMAGE],
+      segment(EXIF, 'Exif\0\0', exif),
+      segment(PROFILE, 'ICC_PROFILE\0\x01\x01', srgbProfile),
+      bytes.subarray(start),
+    );
+  }
+  throw new Error('The encoder gave an empty file.');
+}

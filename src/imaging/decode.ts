@@ -1,0 +1,53 @@
+import type { ImageInfo, SkImage } from '@shopify/react-native-skia';
+import type { Rect, Size } from '../domain/plane';
+import { imageOf } from '../engine/raster';
+import type { Original } from '../engine/scene';
+import { AlphaType, type SkiaApi } from '../engine/skia';
+import { unreadablePhoto } from '../formats/photo/inspect-photo';
+import { emptySrgbPng } from '../formats/photo/png';
+import type { ImagingServices } from './host';
+
+export interface DecodedPhoto extends Original {
+  /** A screenshot has the channel too, with every pixel opaque. */
+  readonly hasAlphaChannel: boolean;
+  readonly dispose: () => void;
+}
+
+/**
+ * On a phone, `readPixels` converts colors only into an info that carries a color space, and only
+ * a decoded image gives one. Pass the result on as it is: a copy loses the color space.
+ */
+function srgbInfo(skia: SkiaApi, size: Size, hasAlpha: boolean): ImageInfo {
+  const data = skia.Data.fromBytes(emptySrgbPng(size, hasAlpha));
+  const tagged = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!tagged) throw unreadablePhoto();
+  const info = tagged.getImageInfo();
+  tagged.dispose();
+  return info;
+}
+
+/**
+ * The one place where a photo's bytes become upright sRGB pixels, which define source coordinates.
+ * Colors are converted a region at a time, so that memory never holds a second copy of the photo.
+ */
+export async function decodePhoto(
+  { skia, codecs }: ImagingServices,
+  bytes: Uint8Array,
+): Promise<DecodedPhoto> {
+  const image = await codecs.decode(bytes);
+  if (!image) throw unreadablePhoto();
+  const hasAlphaChannel = image.getImageInfo().alphaType !== AlphaType.Opaque;
+  const readRegion = (region: Rect): SkImage => {
+    const info = srgbInfo(skia, region, hasAlphaChannel);
+    const pixels = image.readPixels(region.x, region.y, info);
+    if (!(pixels instanceof Uint8Array)) throw unreadablePhoto();
+    return imageOf(skia, info, pixels);
+  };
+  return {
+    size: { width: image.width(), height: image.height() },
+    hasAlphaChannel,
+    readRegion,
+    dispose: () => image.dispose(),
+  };
+}
