@@ -1,3 +1,4 @@
+import type { Lut } from './lut';
 import type { Rgb } from './pixels';
 
 /** Colors at the nodes of an even grid over 0…1, `size`³ of them, with red changing fastest. */
@@ -20,4 +21,9 @@ export function identityGrid(size: number): ColorGrid {
 export const gridOf = (size: number, look: (color: Rgb) => Rgb): ColorGrid => ({
   size,
   colors: identityGrid(size).colors.map(look),
+});
+
+export const lutOfGrid = ({ size, colors }: ColorGrid): Lut => ({
+  shaper: null,
+  cube: { size, min: [0, 0, 0], max: [1, 1, 1], values: Float32Array.from(colors.flat()) },
 });

@@ -58,8 +58,8 @@ function readLut(text: string, amount: number | undefined): ImportedLut {
   }
 }
 
-/** `pack` is for a file that says nothing of packs. Unknown fields are passed over. */
-export function presetFromMypreset(json: unknown, pack: string | null = null): ImportedPreset {
+/** Checks all but the LUT, which is by far the largest part. Unknown fields are passed over. */
+function readEnvelope(json: unknown): { file: typeof envelope.infer; look: PartialLook } {
   if (newerEnvelope.allows(json)) {
     throw invalidPreset('It was made by a newer version of this app. Update, then try again.');
   }
@@ -71,10 +71,26 @@ export function presetFromMypreset(json: unknown, pack: string | null = null): I
   if (lutUse && !file.lut) throw invalidPreset('Its recipe uses a LUT that is not in the file');
   const look = readSharedRecipe(file.lut ? sliders : file.recipe);
   const isBareLut = Boolean(file.lut) && !lutUse && groupsOf(look).length === 0;
+  return { file, look: isBareLut ? lutRecipe : look };
+}
+
+/** Quick, since it does not decode the LUT. */
+export function isMypreset(json: unknown): boolean {
+  try {
+    readEnvelope(json);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** `pack` is for a file that says nothing of packs. */
+export function presetFromMypreset(json: unknown, pack: string | null = null): ImportedPreset {
+  const { file, look } = readEnvelope(json);
   return {
     name: file.name,
-    recipe: isBareLut ? lutRecipe : look,
-    lut: file.lut ? readLut(file.lut, lutUse?.amount) : null,
+    recipe: look,
+    lut: file.lut ? readLut(file.lut, file.recipe.lut?.amount) : null,
     favorite: file.favorite ?? false,
     pack: file.pack === undefined ? pack : file.pack,
     report: null,
