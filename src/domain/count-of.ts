@@ -1,0 +1,3 @@
+/** "1 preset", "1,000 presets". */
+export const countOf = (count: number, noun: string): string =>
+  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,82 @@
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import type { CustomPreset } from '../../domain/collection/custom-preset';
+import { fileStem, nameGiver } from '../../domain/collection/names';
+import { countOf } from '../../domain/count-of';
+import { pacer } from '../../domain/pacing';
+import type { Preset } from '../../domain/preset';
+import type { Work } from '../../domain/work';
+import { writeZip, type NamedBytes } from '../../formats/backup/write-zip';
+import { writeMypreset } from '../../formats/mypreset/mypreset';
+import type { Core } from '../core';
+import { intactAmong, portable } from './portable';
+
+const ZIP_NAME = 'My Presets';
+
+/** Sends presets to the share sheet. It reports its own failures. */
+export class PresetSharing {
+  /** Set while a file is being made. */
+  progress: { readonly fraction: number; readonly cancel: () => void } | null = null;
+
+  constructor(private readonly core: Core) {
+    makeObservable(this, { progress: observableRef });
+  }
+
+  shareMypreset(preset: Preset): Promise<void> {
+    return this.run(async () => {
+      const bytes = writeMypreset(await portable(this.core.storage, preset));
+      await this.share({ name: `${fileStem(preset.name)}.mypreset`, bytes });
+    });
+  }
+
+  /** One zip, or several if there are more presets than one import takes. */
+  shareAll(presets: readonly CustomPreset[]): Promise<void> {
+    const { services, storage, notices } = this.core;
+    return this.run(async (work) => {
+      const intact = await intactAmong(storage, presets);
+      const zipName = nameGiver([]);
+      for (let from = 0; from < intact.length; from += services.limits.zipPresets) {
+        const files = this.filesOf(intact.slice(from, from + services.limits.zipPresets), work);
+        const path = storage.files.pathOf('outbox', `${zipName(ZIP_NAME)}.zip`);
+        await services.files.writePieces(path, writeZip(files));
+        await services.sharing.share([path]);
+      }
+      if (intact.length === presets.length) return;
+      const detail = `Left out: ${countOf(presets.length - intact.length, 'preset')}.`;
+      notices.show({ message: 'LUT missing', detail, isFailure: true });
+    });
+  }
+
+  private async *filesOf(presets: readonly CustomPreset[], work: Work): AsyncGenerator<NamedBytes> {
+    const uniqueStem = nameGiver([]);
+    const pause = pacer(work);
+    for (const [index, preset] of presets.entries()) {
+      const { favorite, pack } = preset;
+      const bytes = writeMypreset({
+        ...(await portable(this.core.storage, preset)),
+        favorite,
+        pack,
+      });
+      yield { name: `${uniqueStem(fileStem(preset.name))}.mypreset`, bytes };
+      await pause(bytes.length, index / presets.length);
+    }
+  }
+
+  private async share({ name, bytes }: NamedBytes): Promise<void> {
+    const { storage, services } = this.core;
+    await storage.files.put('outbox', name, bytes);
+    await services.sharing.share([storage.files.pathOf('outbox', name)]);
+  }
+
+  private async run(job: (work: Work) => Promise<void>): Promise<void> {
+    if (this.progress) return;
+    const controller = new AbortController();
+    const onProgress = (fraction: number): void => {
+      runInAction(() => (this.progress = { fraction, cancel: (): void => controller.abort() }));
+    };
+    onProgress(0);
+    await job({ signal: controller.signal, onProgress }).catch((error: unknown) =>
+      this.core.notices.fail(error, 'Could not export'),
+    );
+    runInAction(() => (this.progress = null));
+  }
+}
