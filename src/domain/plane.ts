@@ -25,3 +25,20 @@ export const scaleSize = (size: Size, scale: number): Size => ({
 /** Never enlarges. */
 export const shrinkTo = (size: Size, edge: number): Size =>
   scaleSize(size, Math.min(1, edge / longEdge(size)));
+
+export const offsetBetween = (from: Point, to: Point): Point => ({
+  x: to.x - from.x,
+  y: to.y - from.y,
+});
+
+export const shifted = (point: Point, offset: Point, times: number = 1): Point => ({
+  x: point.x + offset.x * times,
+  y: point.y + offset.y * times,
+});
+
+/** The index of the nearest point, or null when none is within `reach`. */
+export function nearestWithin(points: readonly Point[], to: Point, reach: number): number | null {
+  const distances = points.map((point) => distance(point, to));
+  const least = Math.min(...distances);
+  return least <= reach ? distances.indexOf(least) : null;
+}

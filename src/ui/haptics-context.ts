@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** The tick that a control gives at a detent. */
-export const HapticsContext = createContext<(() => void) | null>(null);
+/** Gives the tick that a control makes at a detent. */
+export const HapticsContext = createContext<{ tick(): void } | null>(null);

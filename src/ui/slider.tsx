@@ -51,7 +51,7 @@ export function Slider({
   trackColors,
 }: Props): ReactElement {
   const { label, min, max, step, neutral } = range;
-  const tick = use(HapticsContext);
+  const haptics = use(HapticsContext);
   const [size, onLayout] = useSize();
   const perPoint = (max - min) / Math.max(1, size.width - THUMB);
   const settle = (raw: number): number => roundTo(clamp(raw, min, max), step);
@@ -71,7 +71,7 @@ export function Slider({
         const raw = value + (x - start.x) * perPoint;
         const next = Math.abs(raw - neutral) < DETENT * perPoint ? neutral : settle(raw);
         if (next === last) return;
-        if (last !== neutral && (next - neutral) * (last - neutral) <= 0) tick?.();
+        if (last !== neutral && (next - neutral) * (last - neutral) <= 0) haptics?.tick();
         last = next;
         onChange(next);
       },
