@@ -10,12 +10,19 @@ export interface StoredPhoto {
   readonly hasAlpha: boolean;
 }
 
+/** Where in the photo library a photo came from. */
+export interface Origin {
+  readonly assetId: string | null;
+  /** The install that was given that id. On a new phone, the id may name nothing. */
+  readonly installId: string;
+}
+
 /** What a grid or a filmstrip needs of an edit: small enough to hold for thousands. */
-export interface EditSummary {
+export interface EditSummary extends Origin {
   readonly id: string;
   /** The picked file's name. */
   readonly name: string;
-  readonly photoHash: string;
+  readonly photo: StoredPhoto;
   /** Shared by the photos that were picked together. */
   readonly seriesId: string | null;
   /** Its place in the series. */
@@ -24,13 +31,12 @@ export interface EditSummary {
   readonly updatedAt: number;
   /** Counts the changes to the recipe. */
   readonly revision: number;
-  /** The hash of the thumbnail's file. */
+  /** The name of the thumbnail's file. */
   readonly thumbnail: string | null;
   /** The revision that the thumbnail shows. */
   readonly thumbnailRevision: number | null;
 }
 
 export interface Edit extends EditSummary {
-  readonly photo: StoredPhoto;
   readonly recipe: Recipe;
 }

@@ -1,9 +1,10 @@
+import { keysOf } from '../domain/records';
 import { SerialQueue } from '../domain/serial-queue';
 import type { FilePath, Files, PickedFile } from '../ports/files';
 import type { Identity } from '../ports/identity';
 
 /** Only what cannot be made again goes into device backups. */
-export const folders = {
+const folders = {
   lut: 'kept/luts',
   mask: 'kept/masks',
   photo: 'local/photos',
@@ -58,6 +59,10 @@ export class FileStore {
     const entries = await this.files.list(folders[kind]);
     const nameStart = this.pathOf(kind, '').length;
     return entries.map(({ path, size }) => ({ kind, name: path.slice(nameStart), size }));
+  }
+
+  async listAll(): Promise<StoredFile[]> {
+    return (await Promise.all(keysOf(folders).map((kind) => this.list(kind)))).flat();
   }
 
   /** Stores bytes under their hash, and returns it. Adding them again mends a damaged file. */

@@ -1,6 +1,5 @@
 import { type } from 'arktype';
 import type { Connection } from './connection';
-import type { SweptTable } from './swept-table';
 
 const settingRow = type({ key: 'string', value: 'string.json.parse' });
 
@@ -25,8 +24,3 @@ export async function writeSetting(
     JSON.stringify(value),
   ]);
 }
-
-export const settingsTable: SweptTable = {
-  name: 'settings',
-  isReadable: (row) => !(settingRow(row) instanceof type.errors),
-};

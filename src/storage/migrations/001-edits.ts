@@ -4,20 +4,15 @@ export const editsMigration: readonly string[] = [
     value TEXT NOT NULL
   ) STRICT`,
 
-  // An asset id only means something to the install that the library gave it to.
-  `CREATE TABLE photos (
-    hash TEXT PRIMARY KEY,
-    width INTEGER NOT NULL,
-    height INTEGER NOT NULL,
-    hasAlpha INTEGER NOT NULL,
-    assetId TEXT,
-    installId TEXT NOT NULL
-  ) STRICT`,
-
   `CREATE TABLE edits (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     photoHash TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    hasAlpha INTEGER NOT NULL,
+    assetId TEXT,
+    installId TEXT NOT NULL,
     seriesId TEXT,
     position INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
@@ -34,13 +29,13 @@ export const editsMigration: readonly string[] = [
     recipe TEXT NOT NULL
   ) STRICT`,
 
-  `CREATE TABLE last_batch (
+  `CREATE TABLE lastBatch (
     label TEXT NOT NULL,
     madeAt INTEGER NOT NULL
   ) STRICT`,
 
   // Both recipes are null for an edit that the batch deleted.
-  `CREATE TABLE batch_steps (
+  `CREATE TABLE batchSteps (
     editId TEXT PRIMARY KEY,
     recipeBefore TEXT,
     recipeAfter TEXT

@@ -1,0 +1,66 @@
+import { computed, makeObservable, observable, runInAction } from 'mobx';
+import type { Edit, EditSummary } from '../../domain/edit';
+import { EditUnavailable, type EditFault } from '../../domain/edit-fault';
+import { readInstallId } from '../../storage/install-id';
+import type { Core } from '../core';
+import type { Edits } from './edits';
+import type { PhotoCopies } from './photo-copies';
+
+/** Finds out whether an edit can be opened, and remembers why not. */
+export class Availability {
+  private readonly faults = observable.map<string, EditFault>();
+
+  constructor(
+    private readonly core: Core,
+    private readonly edits: Edits,
+    private readonly copies: PhotoCopies,
+  ) {
+    makeObservable(this, { hasLostCopies: computed });
+  }
+
+  get hasLostCopies(): boolean {
+    return [...this.faults].some(([id, fault]) => fault === 'copyLost' && this.edits.find(id));
+  }
+
+  faultOf(id: string): EditFault | undefined {
+    return this.faults.get(id);
+  }
+
+  /** An edit whose photo is at hand. Throws `EditUnavailable` otherwise. */
+  async open(id: string): Promise<Edit> {
+    try {
+      const edit = await this.edits.read(id);
+      if (await this.isOriginalMissing(edit)) throw new EditUnavailable('originalMissing');
+      if (!(await this.copies.ensure(edit))) throw new EditUnavailable('copyLost');
+      this.note(id, undefined);
+      return edit;
+    } catch (error) {
+      if (error instanceof EditUnavailable) this.note(id, error.fault);
+      throw error;
+    }
+  }
+
+  /** Cheap enough for every tile of a grid: it reads no recipe and fetches no photo. */
+  async check(edit: EditSummary): Promise<void> {
+    if (this.faults.get(edit.id) === 'damaged') return;
+    if (await this.isOriginalMissing(edit)) return this.note(edit.id, 'originalMissing');
+    const mayBeFetched = edit.assetId !== null && this.faults.get(edit.id) !== 'copyLost';
+    const isAtHand = mayBeFetched || (await this.core.storage.files.has('photo', edit.photo.hash));
+    this.note(edit.id, isAtHand ? undefined : 'copyLost');
+  }
+
+  /** Limited access hides photos too, and another install's id may never have been known here. */
+  private async isOriginalMissing({ assetId, installId }: EditSummary): Promise<boolean> {
+    const { services } = this.core;
+    return (
+      assetId !== null &&
+      (await services.photoLibrary.access()) === 'full' &&
+      !(await services.photoLibrary.has(assetId)) &&
+      installId === (await readInstallId(services))
+    );
+  }
+
+  private note(id: string, fault: EditFault | undefined): void {
+    runInAction(() => (fault ? this.faults.set(id, fault) : this.faults.delete(id)));
+  }
+}

@@ -1,0 +1,47 @@
+import type { EditSummary } from '../../domain/edit';
+import type { FileKind, StoredFile } from '../../storage/file-store';
+import type { Core } from '../core';
+
+/** Each is named after its photo, and comes back with it. */
+const COPY_KINDS: readonly FileKind[] = ['photo', 'preview', 'converted'];
+
+export interface StorageUse {
+  /** Copies that the library can give again, or that no edit uses. */
+  readonly spareCopies: readonly StoredFile[];
+  /** Copies that only "Find photos" would bring back. */
+  readonly soleCopies: readonly StoredFile[];
+  /** Thumbnails, LUTs and masks. */
+  readonly others: readonly StoredFile[];
+}
+
+export const bytesOf = (files: readonly StoredFile[]): number =>
+  files.reduce((sum, file) => sum + file.size, 0);
+
+/** The photos of these edits that the library cannot give again. */
+async function unfetchableHashes(core: Core, edits: readonly EditSummary[]): Promise<Set<string>> {
+  const hashes = new Set(edits.map(({ photo }) => photo.hash));
+  const { photoLibrary } = core.services;
+  if ((await photoLibrary.access()) !== 'full') return hashes;
+  for (const { assetId, photo } of edits) {
+    if (assetId !== null && (await photoLibrary.has(assetId))) hashes.delete(photo.hash);
+  }
+  return hashes;
+}
+
+export async function measureStorage(
+  core: Core,
+  edits: readonly EditSummary[],
+): Promise<StorageUse> {
+  const files = await core.storage.files.listAll();
+  const unfetchable = await unfetchableHashes(core, edits);
+  const copies = files.filter(({ kind }) => COPY_KINDS.includes(kind));
+  return {
+    spareCopies: copies.filter(({ name }) => !unfetchable.has(name)),
+    soleCopies: copies.filter(({ name }) => unfetchable.has(name)),
+    others: files.filter(({ kind }) => !COPY_KINDS.includes(kind)),
+  };
+}
+
+export async function freeUpSpace({ storage }: Core, copies: readonly StoredFile[]): Promise<void> {
+  for (const { kind, name } of copies) await storage.files.remove(kind, name);
+}

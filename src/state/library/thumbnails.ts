@@ -1,0 +1,85 @@
+import { observable, runInAction } from 'mobx';
+import type { Edit, EditSummary } from '../../domain/edit';
+import { EditUnavailable } from '../../domain/edit-fault';
+import { shrinkTo } from '../../domain/plane';
+import { problemOf, type Problem } from '../../domain/refusal';
+import { SerialQueue } from '../../domain/serial-queue';
+import { checkpoint } from '../../domain/work';
+import { encodePixels } from '../../imaging/encode';
+import type { Encoding } from '../../ports/codecs';
+import { writeThumbnail } from '../../storage/edits/edit-rows';
+import type { Core } from '../core';
+import type { Availability } from './availability';
+import type { Edits } from './edits';
+
+/** Pixels on the long edge: a 3:2 photo then fills a third of a phone's width sharply. */
+const EDGE = 600;
+const OPAQUE: Encoding = { format: 'jpeg', quality: 82 };
+
+/** Each edit's stored thumbnail. It is made only when a screen shows the edit and needs it. */
+export class Thumbnails {
+  private readonly problems = observable.map<string, Problem>([], { deep: false });
+  private readonly turns = new SerialQueue();
+
+  constructor(
+    private readonly core: Core,
+    private readonly edits: Edits,
+    private readonly availability: Availability,
+  ) {}
+
+  uriOf({ thumbnail }: EditSummary): string | null {
+    return thumbnail === null ? null : this.core.storage.files.uriOf('thumbnail', thumbnail);
+  }
+
+  /** Why the edit's thumbnail could not be made. */
+  problemOf(id: string): Problem | undefined {
+    return this.problems.get(id);
+  }
+
+  /** Makes the thumbnail if it is missing or out of date. Abort once the edit scrolls away. */
+  refresh(id: string, signal?: AbortSignal): Promise<void> {
+    return this.inTurn(id, async () => {
+      if (!signal?.aborted && !(await this.isCurrent(id))) await this.make(id);
+    });
+  }
+
+  /** For a file that is there and cannot be shown. */
+  remake(id: string): Promise<void> {
+    return this.inTurn(id, () => this.make(id));
+  }
+
+  private inTurn(id: string, job: () => Promise<void>): Promise<void> {
+    return this.turns.run(job).catch((error: unknown) => {
+      if (error instanceof EditUnavailable) return;
+      runInAction(() => this.problems.set(id, problemOf(error, 'Can’t be shown')));
+    });
+  }
+
+  private async isCurrent(id: string): Promise<boolean> {
+    const edit = this.edits.find(id);
+    if (!edit?.thumbnail || edit.thumbnailRevision !== edit.revision) return false;
+    return this.core.storage.files.has('thumbnail', edit.thumbnail);
+  }
+
+  private async make(id: string): Promise<void> {
+    await checkpoint({}, 0);
+    const edit = await this.availability.open(id);
+    const name = await this.render(edit);
+    await this.edits.store((database) => writeThumbnail(database, edit, name));
+    runInAction(() => this.problems.delete(id));
+  }
+
+  private async render({ photo, recipe }: Edit): Promise<string> {
+    const { services, storage, scenes, renderer } = this.core;
+    const pixels = await scenes.use(photo, recipe, (scene) =>
+      renderer.render(scene, { size: shrinkTo(renderer.outputSize(scene), EDGE) }),
+    );
+    const encoding: Encoding =
+      photo.hasAlpha || recipe.selective.bgRemoved ? { format: 'png' } : OPAQUE;
+    const bytes = await encodePixels(services, pixels, encoding);
+    // Given a file with no extension, iOS's image loader looks for one that ends in ".png".
+    const name = `${await services.identity.hash(bytes)}.${encoding.format}`;
+    await storage.files.put('thumbnail', name, bytes);
+    return name;
+  }
+}

@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { EditSummary } from '../domain/edit';
+import { useApp } from '../state/app-context';
+import { Icon } from '../ui/icon';
+import { onPhoto } from '../ui/theme';
+import { themedStyles } from '../ui/theme-context';
+
+interface Props {
+  readonly edit: EditSummary;
+  /** Keeps the picture as it is, and does no work. */
+  readonly paused?: boolean;
+}
+
+/** Fills its parent with the edit's thumbnail, and keeps that up to date while it shows. */
+export const EditThumbnail = observer(function EditThumbnail({
+  edit,
+  paused,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { library } = useApp();
+  const { id, revision } = edit;
+  const uri = library.thumbnails.uriOf(edit);
+  const [mendedUri, setMendedUri] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (paused) return undefined;
+    const showing = new AbortController();
+    void library.thumbnails.refresh(id, showing.signal);
+    return () => showing.abort();
+  }, [library, id, revision, paused]);
+
+  const isMended = mendedUri === uri;
+  const mend = (): void => {
+    if (!isMended) void library.thumbnails.remake(id).then(() => setMendedUri(uri));
+  };
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.ground]}>
+      {uri !== null && (
+        // A mended file keeps its name, so only a new key makes the image load again.
+        <Image
+          key={`${id} ${isMended}`}
+          source={{ uri }}
+          fadeDuration={0}
+          onError={mend}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {library.problemOf(id) && (
+        <View style={[StyleSheet.absoluteFill, styles.problem]}>
+          <Icon icon={CircleAlert} tone="onAccent" />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  ground: { backgroundColor: colors.raised },
+  problem: { alignItems: 'center', justifyContent: 'center', backgroundColor: onPhoto.shade },
+}));

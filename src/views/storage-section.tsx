@@ -1,0 +1,86 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Search from 'lucide-react-native/icons/search';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { formatFileSize } from '../domain/file-size';
+import { useApp } from '../state/app-context';
+import {
+  bytesOf,
+  freeUpSpace,
+  measureStorage,
+  type StorageUse,
+} from '../state/library/storage-use';
+import type { StoredFile } from '../storage/file-store';
+import { ListRow } from '../ui/list-row';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+import { explainDeniedAccess } from './explain-denied-access';
+import { FreeUpSpaceSheet } from './free-up-space-sheet';
+import { PickProgress } from './pick-progress';
+
+export const StorageSection = observer(function StorageSection(): ReactElement {
+  const app = useApp();
+  const { library, notices } = app;
+  const [use, setUse] = useState<StorageUse | null>(null);
+  const [isAsking, setAsking] = useState(false);
+
+  const measure = useCallback((): void => {
+    measureStorage(app, app.library.all).then(setUse, (error: unknown) =>
+      app.notices.fail(error, 'Couldn’t measure the storage used'),
+    );
+  }, [app]);
+  useEffect(measure, [measure]);
+
+  const remove = async (files: readonly StoredFile[]): Promise<void> => {
+    setAsking(false);
+    await freeUpSpace(app, files).then(
+      () => notices.show({ message: `Freed ${formatFileSize(bytesOf(files))}` }),
+      (error: unknown) => notices.fail(error, 'Couldn’t free up space'),
+    );
+    measure();
+  };
+  const findPhotos = async (): Promise<void> => {
+    await library.findPhotos();
+    explainDeniedAccess(library.picker.access);
+    measure();
+  };
+
+  const copyBytes = use ? bytesOf(use.spareCopies) + bytesOf(use.soleCopies) : 0;
+  return (
+    <>
+      <Section
+        title="Storage"
+        footnote="The app keeps its own copy of each photo that you edit. Removing copies changes neither your edits nor your library."
+      >
+        <ListRow
+          icon={HardDrive}
+          label="Storage used"
+          detail={use ? `Photo copies take ${formatFileSize(copyBytes)}` : 'Measuring…'}
+          trailing={
+            use && <Text tone="muted">{formatFileSize(copyBytes + bytesOf(use.others))}</Text>
+          }
+        />
+        <ListRow
+          icon={Eraser}
+          label="Free up space"
+          disabled={copyBytes === 0}
+          onPress={() => setAsking(true)}
+        />
+        {library.picker.progress ? (
+          <PickProgress />
+        ) : (
+          <ListRow
+            icon={Search}
+            label="Find photos"
+            detail="Reconnect edits on a new phone"
+            onPress={findPhotos}
+          />
+        )}
+      </Section>
+      {isAsking && use && (
+        <FreeUpSpaceSheet use={use} onRemove={remove} onClose={() => setAsking(false)} />
+      )}
+    </>
+  );
+});
