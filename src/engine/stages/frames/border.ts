@@ -1,0 +1,7 @@
+import type { Material } from '../materials/material';
+
+/** Painted over the photo's edge and the margin round it. It is opaque, so JPEG can hold it. */
+export interface Border extends Material {
+  /** How far it reaches out on each side, in short edges of the photo. */
+  readonly margin: number;
+}
