@@ -1,0 +1,38 @@
+import { type } from 'arktype';
+import { action, makeObservable, observableRef } from 'mobx';
+import type { Core } from '../core';
+import { defineSetting } from '../settings/setting';
+
+export const HINT_TIME = 5000;
+
+const hintTexts = {
+  compare: 'Hold the photo to see the original',
+  strength: 'Tap the preset again to set its strength',
+  reset: 'Double-tap a slider to reset it',
+};
+
+const seenHints = defineSetting('seenHints', type('string[]'), []);
+
+/** Tells of each hidden gesture once, at the moment when it becomes useful. */
+export class Hints {
+  text: string | null = null;
+
+  constructor(private readonly core: Pick<Core, 'services' | 'settings'>) {
+    makeObservable<Hints, 'show'>(this, { text: observableRef, show: action });
+  }
+
+  /** While another hint shows, this one waits for its next occasion. */
+  offer(hint: keyof typeof hintTexts): void {
+    const { settings, services } = this.core;
+    const seen = settings.get(seenHints);
+    if (this.text !== null || seen.includes(hint)) return;
+    this.show(hintTexts[hint]);
+    services.clock.after(HINT_TIME, () => this.show(null));
+    // If this cannot be stored, the worst that follows is seeing the hint again.
+    settings.set(seenHints, [...seen, hint]).catch(() => undefined);
+  }
+
+  private show(text: string | null): void {
+    this.text = text;
+  }
+}
