@@ -17,6 +17,7 @@ export const qualityParameter = {
   max: 100,
   step: 1,
   neutral: 90,
+  fades: false,
 } as const satisfies Parameter;
 
 export interface ExportOptions {

@@ -52,16 +52,20 @@ const segment = (marker: number, label: string, body: Uint8Array): Uint8Array =>
     body,
   );
 
-/** Replaces the encoder's own headers, which differ from host to host, with EXIF and sRGB. */
-export function tagJpeg(bytes: Uint8Array, exif: Uint8Array): Uint8Array {
+/** Drops the encoder's own headers, which differ from host to host. */
+function withHeaders(bytes: Uint8Array, ...headers: readonly Uint8Array[]): Uint8Array {
   for (const { marker, start } of segmentsOf(bytes)) {
     if ([JFIF, EXIF, PROFILE].includes(marker)) continue;
-    return joinBytes(
-      [MARKER_PREFIX, START_OF_IMAGE],
-      segment(EXIF, 'Exif\0\0', exif),
-      segment(PROFILE, 'ICC_PROFILE\0\x01\x01', srgbProfile),
-      bytes.subarray(start),
-    );
+    return joinBytes([MARKER_PREFIX, START_OF_IMAGE], ...headers, bytes.subarray(start));
   }
-  throw new Error('The encoder gave an empty file.');
+  throw new Error('The encoder gave an empty file');
 }
+
+const profileSegment = (profile: Uint8Array): Uint8Array =>
+  segment(PROFILE, 'ICC_PROFILE\0\x01\x01', profile);
+
+export const withProfile = (bytes: Uint8Array, profile: Uint8Array): Uint8Array =>
+  withHeaders(bytes, profileSegment(profile));
+
+export const tagJpeg = (bytes: Uint8Array, exif: Uint8Array): Uint8Array =>
+  withHeaders(bytes, segment(EXIF, 'Exif\0\0', exif), profileSegment(srgbProfile));

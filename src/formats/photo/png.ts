@@ -41,29 +41,27 @@ export function readPngHeader(bytes: Uint8Array): PhotoHeader | null {
 const checksumOf = (bytes: Uint8Array): Uint8Array =>
   gzipSync(bytes, { level: 0 }).slice(-8, -4).reverse();
 
-export function pngChunk(name: string, body: ArrayLike<number> = []): Uint8Array {
+function pngChunk(name: string, body: ArrayLike<number> = []): Uint8Array {
   const named = joinBytes(strToU8(name), body);
   return joinBytes(bigEndian32(body.length), named, checksumOf(named));
 }
 
 const srgbChunk = pngChunk('sRGB', [PERCEPTUAL_INTENT]);
 
-/** Puts `tags` in place of whatever the encoder said about color. */
-export function withColorChunks(bytes: Uint8Array, tags: Uint8Array): Uint8Array {
+/** Drops what the encoder said about color, which differs from host to host. */
+export function tagPng(bytes: Uint8Array, exif: Uint8Array): Uint8Array {
   const [header, ...rest] = [...chunksOf(bytes)];
   const firstPixels = rest.findIndex(({ name }) => name === 'IDAT');
   const kept = rest.slice(0, firstPixels).filter(({ name }) => !COLOR_CHUNKS.includes(name));
   return joinBytes(
     SIGNATURE,
     header.bytes,
-    tags,
+    srgbChunk,
+    pngChunk('eXIf', exif),
     ...kept.map((chunk) => chunk.bytes),
     bytes.subarray(rest[firstPixels].bytes.byteOffset - bytes.byteOffset),
   );
 }
-
-export const tagPng = (bytes: Uint8Array, exif: Uint8Array): Uint8Array =>
-  withColorChunks(bytes, joinBytes(srgbChunk, pngChunk('eXIf', exif)));
 
 /** A PNG that gives a size and the sRGB color space, and holds no pixels. */
 export function emptySrgbPng({ width, height }: Size, hasAlpha: boolean): Uint8Array {

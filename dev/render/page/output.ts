@@ -1,0 +1,50 @@
+import { defaultExportOptions, type ExportFormat } from '../../../src/domain/export-options';
+import { groups } from '../../../src/domain/recipe/parameters';
+import { pickGroups } from '../../../src/domain/recipe/values';
+import { loadLut, packLut } from '../../../src/engine/lut-atlas';
+import type { Scene } from '../../../src/engine/scene';
+import { readMetadata } from '../../../src/formats/exif/read-metadata';
+import { extensionOf, stemOf } from '../../../src/formats/file-name';
+import { writeMypreset } from '../../../src/formats/mypreset/mypreset';
+import { exportPhoto, type ExportSubject } from '../../../src/imaging/export-photo';
+import type { ImagingHost } from '../../../src/imaging/host';
+import { withOpenPhoto } from '../../../src/imaging/open-source';
+import type { Job } from '../job';
+import { readFile } from './files';
+import { presetOf } from './job-preset';
+import { lookOfJob, recipeOfJob } from './job-recipe';
+
+type Look = Pick<Scene, 'recipe' | 'lut'>;
+
+async function photoOf(
+  host: ImagingHost,
+  job: Job,
+  look: Look,
+  format: ExportFormat,
+): Promise<Uint8Array> {
+  const bytes = await readFile(job.photo);
+  const withScene: ExportSubject['withScene'] = (use) =>
+    withOpenPhoto(host, bytes, (source) =>
+      use({ ...look, source, recipe: recipeOfJob(job, look.recipe, source.size) }),
+    );
+  const options = { ...defaultExportOptions, ...job, format };
+  return exportPhoto(host, { metadata: readMetadata(bytes), withScene }, options, {});
+}
+
+/** The bytes of the file that a job asks for. */
+export async function outputOf(host: ImagingHost, job: Job): Promise<Uint8Array> {
+  const preset = await presetOf(host, job);
+  const recipe = await lookOfJob(job, preset);
+  const name = preset?.name ?? stemOf(job.out);
+  const extension = extensionOf(job.out);
+  if (extension === 'mypreset') {
+    const lut = preset?.lut && recipe.lut ? { ...preset.lut, ...recipe.lut } : null;
+    return writeMypreset({ name, recipe: pickGroups(recipe, groups), lut });
+  }
+  const lut = preset?.lut && loadLut(host.services.skia, packLut(preset.lut.table));
+  try {
+    return await photoOf(host, job, { recipe, lut }, extension === 'png' ? 'png' : 'jpeg');
+  } finally {
+    lut?.dispose();
+  }
+}
