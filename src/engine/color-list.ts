@@ -1,11 +1,11 @@
-import { scaling } from '../domain/matrix';
+import { identityMatrix } from '../domain/matrix';
 import type { Rgb } from '../domain/pixels';
 import { passOf, texels, withSteps, type Pass, type Step } from './layer';
 import { serialOf } from './layer-cache';
 import type { Painter } from './painter';
-import { colorStages } from './plan';
 import { CHANNELS } from './raster';
 import { allOf } from './regions';
+import { colorStages } from './render-order';
 import type { Scene } from './scene';
 import { copyStep } from './stages/geometry';
 import { numbersLayer } from './table';
@@ -31,7 +31,7 @@ function planOfColors(look: ColorLook, colors: readonly Rgb[]): Pass {
   const size = { width: edge, height: edge };
   const shape = { name: 'colorList', key: serialOf(colors), size };
   const unedited = texels(numbersLayer(shape, (index) => colors[index] ?? []));
-  const context = { ...look, unedited, toSource: scaling(1, 1), isColorList: true };
+  const context = { ...look, unedited, toSource: identityMatrix, isColorList: true };
   return colorStages.reduce(
     (picture, stage) =>
       stage(picture, { ...context, isTouched: () => false, proxy: () => picture }),

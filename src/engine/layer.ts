@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { scaling, type Matrix } from '../domain/matrix';
+import { identityMatrix, scaling, type Matrix } from '../domain/matrix';
 import type { Point, Rect, Size } from '../domain/plane';
 import type { SkiaApi } from './skia';
 
@@ -90,7 +90,7 @@ export const whole = (layer: Layer): Input => ({
 /** All of a small layer, sampled in its own pixels with no blending between them. */
 export const texels = (layer: Layer): Input => ({
   layer,
-  matrix: scaling(1, 1),
+  matrix: identityMatrix,
   filter: 'nearest',
 });
 

@@ -1,19 +1,53 @@
 import { croppedSize, frameToSource } from '../domain/crop/geometry';
-import { longEdge, scaleSize, type Size } from '../domain/plane';
+import { wholePicture } from '../domain/crop/whole-picture';
+import type { Matrix } from '../domain/matrix';
+import { longEdge, scaleSize, shortEdge, type Size } from '../domain/plane';
 import { neutralRecipe } from '../domain/recipe/recipe';
 import { valueAt } from '../domain/recipe/values';
 import { keysOf } from '../domain/records';
 import { passOf, type Pass } from './layer';
+import { renderOrder } from './render-order';
 import type { Scene } from './scene';
-import type { Stage, StageContext } from './stage';
+import { frameMargin } from './stages/frame';
 import { copyStep, croppedPhoto } from './stages/geometry';
-import { lutStage } from './stages/lut';
 
-/** The stages that a LUT can stand for. */
-export const colorStages: readonly Stage[] = [lutStage];
+/** How to draw one scene at one size. It is plain data, and making it draws nothing. */
+export interface Plan {
+  /** Its size is that of the cropped frame. */
+  readonly pass: Pass;
+  /** The pixels that a frame's border adds on every side. */
+  readonly margin: number;
+  readonly isOpaque: boolean;
+}
 
-/** What follows the crop. */
-const renderOrder: readonly Stage[] = [...colorStages];
+/** All that the size of a scene's output depends on. */
+export interface Layout extends Pick<Scene, 'recipe' | 'frame' | 'showsWholePicture'> {
+  readonly source: { readonly size: Size };
+}
+
+/** The picture after the first so many stages. */
+type Pipeline = (stageCount: number) => Pass;
+
+function framingOf({ source, recipe, showsWholePicture }: Layout): {
+  size: Size;
+  toSource: Matrix;
+} {
+  if (showsWholePicture) return wholePicture(recipe.crop, source.size);
+  return {
+    size: croppedSize(recipe.crop, source.size),
+    toSource: frameToSource(recipe.crop, source.size),
+  };
+}
+
+const withMargin = ({ width, height }: Size, margin: number): Size => ({
+  width: width + 2 * margin,
+  height: height + 2 * margin,
+});
+
+export function outputSizeOf(layout: Layout): Size {
+  const { size } = framingOf(layout);
+  return withMargin(size, Math.round(frameMargin(layout.frame) * shortEdge(size)));
+}
 
 /** Strength moves every value that the preset has away from neutral. */
 function touchedPaths({ touched, recipe }: Scene): string[] {
@@ -24,39 +58,44 @@ function touchedPaths({ touched, recipe }: Scene): string[] {
   );
 }
 
-/** Pure: the passes that draw a scene with its cropped frame at `size`. */
-export function planOf(scene: Scene, size: Size): Pass {
-  const { source, recipe } = scene;
-  const toSource = frameToSource(recipe.crop, source.size);
-  const fullSize = croppedSize(recipe.crop, source.size);
+/** Plans each stage once, and only when it is asked for. */
+function pipelineOf(scene: Scene, size: Size, proxies: (edge: number) => Pipeline): Pipeline {
+  const { toSource } = framingOf(scene);
+  const unedited = croppedPhoto(scene.source, toSource, size);
   const touched = touchedPaths(scene);
   const isTouched = (path: string): boolean =>
     touched.some((control) => `${control}.`.startsWith(`${path}.`));
+  const context = { ...scene, toSource, unedited, isTouched };
+  const pictures = [passOf(size, copyStep(unedited))];
+  return (stageCount) => {
+    for (let done = pictures.length - 1; done < stageCount; done++) {
+      const proxy = (edge: number): Pass => proxies(edge)(done);
+      pictures.push(renderOrder[done](pictures[done], { ...context, proxy }));
+    }
+    return pictures[stageCount];
+  };
+}
 
-  /** Gives the picture after any number of stages, planning each of them once. */
-  function pipelineAt(photo: Scene['source'], frameSize: Size): (stageCount: number) => Pass {
-    const unedited = croppedPhoto(photo, toSource, frameSize);
-    const pictures = [passOf(frameSize, copyStep(unedited))];
-    return (stageCount) => {
-      for (let done = pictures.length - 1; done < stageCount; done++) {
-        const proxy = (edge: number): Pass => proxyPipeline(edge)(done);
-        const context: StageContext = { ...scene, toSource, unedited, isTouched, proxy };
-        pictures.push(renderOrder[done](pictures[done], context));
-      }
-      return pictures[stageCount];
-    };
-  }
-
-  // Proxies always come from the preview copy, so the export gets the very same ones.
-  const previewOnly = { ...source, readRegion: undefined };
-  const proxyPipelines = new Map<number, (stageCount: number) => Pass>();
-  function proxyPipeline(edge: number): (stageCount: number) => Pass {
+/** Proxies always come from the preview copy, so an export gets the very ones that the screen did. */
+function proxiesOf(scene: Scene): (edge: number) => Pipeline {
+  const previewed = { ...scene, source: { ...scene.source, readRegion: undefined } };
+  const { size } = framingOf(scene);
+  const pipelines = new Map<number, Pipeline>();
+  return function proxies(edge): Pipeline {
     const pipeline =
-      proxyPipelines.get(edge) ??
-      pipelineAt(previewOnly, scaleSize(fullSize, edge / longEdge(fullSize)));
-    proxyPipelines.set(edge, pipeline);
+      pipelines.get(edge) ?? pipelineOf(previewed, scaleSize(size, edge / longEdge(size)), proxies);
+    pipelines.set(edge, pipeline);
     return pipeline;
-  }
+  };
+}
 
-  return pipelineAt(source, size)(renderOrder.length);
+/** `size` is that of the whole output, at any scale. */
+export function planOf(scene: Scene, size: Size): Plan {
+  const share = frameMargin(scene.frame);
+  const margin = Math.round((shortEdge(size) * share) / (1 + 2 * share));
+  return {
+    pass: pipelineOf(scene, withMargin(size, -margin), proxiesOf(scene))(renderOrder.length),
+    margin,
+    isOpaque: !scene.source.hasAlpha && !scene.recipe.selective.bgRemoved,
+  };
 }

@@ -7,7 +7,16 @@ export const prelude = `
     float2 shortEdges;  // the same at any scale, and circles stay round
   };
 
+  // For sharpening: the pixel's luma as it was read, and what the steps since then multiply a
+  // small change of it by.
+  float uneditedTone = 0.0;
+  float toneSlope = 1.0;
+  // The color that saturation has taken away. The mixer picks its band with it put back.
+  float3 drainedColor = float3(0.0);
+
   float luma(float3 rgb) { return dot(rgb, float3(0.2126, 0.7152, 0.0722)); }
+  // The gray that looks as light as a color does. Luma makes strong colors too dark.
+  float grayOf(float3 rgb) { return sqrt(luma(rgb * rgb)); }
   float brightest(float3 rgb) { return max(rgb.r, max(rgb.g, rgb.b)); }
   float darkest(float3 rgb) { return min(rgb.r, min(rgb.g, rgb.b)); }
 

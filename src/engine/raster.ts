@@ -5,7 +5,7 @@ import { AlphaType, ColorType, type SkiaApi } from './skia';
 
 export const CHANNELS = 4;
 
-function imageOf(skia: SkiaApi, info: ImageInfo, bytes: Uint8Array): SkImage {
+export function imageOf(skia: SkiaApi, info: ImageInfo, bytes: Uint8Array): SkImage {
   const data = skia.Data.fromBytes(bytes);
   const image = skia.Image.MakeImage(info, data, bytes.length / info.height);
   data.dispose();

@@ -1,17 +1,16 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { croppedSize } from '../domain/crop/geometry';
-import { scaling } from '../domain/matrix';
+import { identityMatrix } from '../domain/matrix';
 import type { Pixels, Rgb } from '../domain/pixels';
 import type { Rect, Size } from '../domain/plane';
 import { checkpoint, type Work } from '../domain/work';
 import { mapColors, type ColorLook } from './color-list';
 import { passOf, type Pass } from './layer';
 import { Painter, type RenderLimits } from './painter';
-import { planOf } from './plan';
+import { outputSizeOf, planOf, type Layout, type Plan } from './plan';
 import { blankPixels, pastePixels } from './raster';
 import { allOf, tilesOf } from './regions';
 import type { Original, Scene } from './scene';
-import type { SkiaApi } from './skia';
+import { AlphaType, type SkiaApi } from './skia';
 import { copyStep, croppedOriginal } from './stages/geometry';
 
 /** What to show of a scene. */
@@ -21,6 +20,13 @@ export interface View {
   /** The whole pixels of it that are wanted; all of them by default. */
   readonly region?: Rect;
 }
+
+/** A pass counts its pixels from the photo's corner, inside any border. */
+const inPass = ({ margin }: Plan, region: Rect): Rect => ({
+  ...region,
+  x: region.x - margin,
+  y: region.y - margin,
+});
 
 /** Preview, zoom, thumbnails and export all come from here, so they cannot differ. */
 export class Renderer {
@@ -34,30 +40,40 @@ export class Renderer {
   }
 
   /** At the source's own resolution, cropped, and with the frame round it. */
-  outputSize(
-    scene: Pick<Scene, 'recipe' | 'frame'> & { readonly source: { readonly size: Size } },
-  ): Size {
-    return croppedSize(scene.recipe.crop, scene.source.size);
+  outputSize(scene: Layout): Size {
+    return outputSizeOf(scene);
   }
 
   /** A unit of the canvas is a pixel, and its origin is the top left of the whole output. */
   draw(canvas: SkCanvas, scene: Scene, { size, region = allOf(size) }: View): void {
-    this.painter.draw(canvas, planOf(scene, size), region);
+    const plan = planOf(scene, size);
+    canvas.save();
+    try {
+      canvas.translate(plan.margin, plan.margin);
+      this.painter.draw(canvas, plan.pass, inPass(plan, region));
+    } finally {
+      canvas.restore();
+    }
   }
 
   render(scene: Scene, { size, region = allOf(size) }: View): Pixels {
-    return this.painter.pixelsOf(planOf(scene, size), region);
+    return this.pixelsOf(planOf(scene, size), region);
   }
 
   /** For exports: lets touches through between tiles, and can be cancelled. */
   async renderInTiles(scene: Scene, size: Size, work: Work): Promise<Pixels> {
-    return this.paintInTiles(planOf(scene, size), allOf(size), work);
+    return this.pixelsInTiles(planOf(scene, size), size, work);
   }
 
   /** Makes the preview copy of a photo that has none yet. */
   async shrink(original: Original, size: Size, work: Work): Promise<Pixels> {
-    const plan = passOf(size, copyStep(croppedOriginal(original, scaling(1, 1), size)));
-    return this.paintInTiles(plan, allOf(size), work);
+    const pass = passOf(size, copyStep(croppedOriginal(original, identityMatrix, size)));
+    return this.pixelsInTiles({ pass, margin: 0, isOpaque: false }, size, work);
+  }
+
+  /** For a picture that no recipe describes, such as a mask. */
+  paint(pass: Pass, region: Rect = allOf(pass.size)): Pixels {
+    return this.painter.pixelsOf(pass, region);
   }
 
   /**
@@ -77,13 +93,18 @@ export class Renderer {
     this.painter.dispose();
   }
 
-  private async paintInTiles(plan: Pass, region: Rect, work: Work): Promise<Pixels> {
-    const pixels = blankPixels(region);
-    const tiles = tilesOf(region, this.limits.tileEdge);
+  /** Opaque pixels are the same premultiplied or not, and Skia takes a whole pass to convert. */
+  private pixelsOf(plan: Plan, region: Rect): Pixels {
+    const alphaType = plan.isOpaque ? AlphaType.Premul : AlphaType.Unpremul;
+    return this.painter.pixelsOf(plan.pass, inPass(plan, region), alphaType);
+  }
+
+  private async pixelsInTiles(plan: Plan, size: Size, work: Work): Promise<Pixels> {
+    const pixels = blankPixels(size);
+    const tiles = tilesOf(allOf(size), this.limits.tileEdge);
     for (const [index, tile] of tiles.entries()) {
       await checkpoint(work, index / tiles.length);
-      const at = { x: tile.x - region.x, y: tile.y - region.y };
-      pastePixels(pixels, this.painter.pixelsOf(plan, tile), at);
+      pastePixels(pixels, this.pixelsOf(plan, tile), tile);
     }
     return pixels;
   }

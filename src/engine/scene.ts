@@ -34,6 +34,10 @@ export interface Scene {
   /** The image that `recipe.selective.maskId` names. Its alpha covers the whole source. */
   readonly mask?: SkImage | null;
   readonly frame?: FrameKind;
+  /** For cropping: the whole tilted picture, in place of the cropped frame. */
+  readonly showsWholePicture?: boolean;
+  /** For brushing: tints what the mask holds. */
+  readonly showsMask?: boolean;
   /** Its stage stays in the plan even at neutral, so that the drag compiles no shader. */
   readonly touched?: Control | null;
 }

@@ -30,12 +30,15 @@ interface Table {
   readonly valueAt: (x: number) => readonly number[];
 }
 
-/** A function of 0…1 worked out on the CPU, which a step reads with `$table.eval(float2(x))`. */
+/**
+ * A function of 0…1 worked out on the CPU, which a step reads with `$table.eval(float2(x))`. It gets
+ * the nearest entry: blending between half floats costs three times as much.
+ */
 export function tableOf({ name, settings, entries, valueAt }: Table): Input {
   const shape = { name, key: JSON.stringify(settings), size: { width: entries, height: 1 } };
   return {
     layer: numbersLayer(shape, (index) => valueAt(index / (entries - 1))),
     matrix: chain(scaling(entries - 1, 1), translation(0.5, 0)),
-    filter: 'linear',
+    filter: 'nearest',
   };
 }

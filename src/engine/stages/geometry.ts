@@ -1,5 +1,5 @@
 import { cornersOf } from '../../domain/crop/picture';
-import { chain, mapPoint, scaling, type Matrix } from '../../domain/matrix';
+import { chain, identityMatrix, mapPoint, scaling, type Matrix } from '../../domain/matrix';
 import { distance, type Size } from '../../domain/plane';
 import { bitmapOf, passOf, type Input, type Layer, type Step } from '../layer';
 import { serialOf } from '../layer-cache';
@@ -16,7 +16,11 @@ const MOST_SHRINK_DENSITY = 3.2;
 const GRID_TOLERANCE = 0.01;
 
 const COPY = `
-  float4 $apply(float4 color, Place at) { return unpremultiplied($photo.eval(at.pixel)); }
+  float4 $apply(float4 color, Place at) {
+    color = unpremultiplied($photo.eval(at.pixel));
+    uneditedTone = luma(color.rgb);
+    return color;
+  }
 `;
 
 const SHRINK = `
@@ -75,7 +79,7 @@ function resampled(layer: Layer, matrix: Matrix, size: Size): Input {
     density > MOST_CUBIC_DENSITY
       ? { name: 'shrink', sksl: SHRINK, inputs: { photo: through(layer, matrix, 'linear') } }
       : copyStep(through(layer, matrix, 'cubic'));
-  return through(passOf(size, step), scaling(1, 1), 'nearest');
+  return through(passOf(size, step), identityMatrix, 'nearest');
 }
 
 /** `toSource` takes 0…1 of the result to 0…1 of the layer. */

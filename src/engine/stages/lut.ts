@@ -25,10 +25,13 @@ const CUBE = `
 
     float2 near = $sliceAt(cell.b) + cell.rg + 0.5;
     float2 far = $sliceAt(cell.b + 1.0) + cell.rg + 0.5;
-    return $cube.eval(near).rgb * (1.0 - most)
+    float3 dark = $cube.eval(near).rgb;
+    float3 light = $cube.eval(far + 1.0).rgb;
+    toneSlope *= mix(1.0, luma(light - dark) * last, $amount);
+    return dark * (1.0 - most)
          + $cube.eval(mix(near, far, first.b) + first.rg).rgb * (most - middle)
          + $cube.eval(mix(near, far, second.b) + second.rg).rgb * (middle - least)
-         + $cube.eval(far + 1.0).rgb * least;
+         + light * least;
   }
 `;
 
