@@ -43,3 +43,18 @@ export const exportSize = (full: Size, edge: number | null, limits: Limits): Siz
 
 export const removesBackground = ({ selective }: Recipe): boolean =>
   selective.bgRemoved && selective.maskId !== null;
+
+/** What was chosen, as far as this photo and the phone's memory allow. */
+export function optionsInForce(
+  chosen: ExportOptions,
+  recipe: Recipe,
+  isMemoryLow: boolean,
+  limits: Limits,
+): ExportOptions {
+  const lowMemoryEdge = Math.min(chosen.edge ?? Infinity, limits.lowMemoryExportEdge);
+  return {
+    ...chosen,
+    format: removesBackground(recipe) ? 'png' : chosen.format,
+    edge: isMemoryLow ? lowMemoryEdge : chosen.edge,
+  };
+}

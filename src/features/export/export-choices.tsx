@@ -1,0 +1,107 @@
+import { observer } from 'mobx-react-lite';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countOf } from '../../domain/count-of';
+import { exportFormats, qualityParameter } from '../../domain/export-options';
+import { frameKinds, type FrameKind } from '../../domain/frame';
+import { keysOf } from '../../domain/records';
+import type { ExportForm } from '../../state/export/export-form';
+import { Segmented } from '../../ui/segmented';
+import { Slider } from '../../ui/slider';
+import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+
+const frameLabels: Readonly<Record<FrameKind, string>> = {
+  none: 'None',
+  vintage: 'Vintage',
+  tornPaper: 'Torn paper',
+};
+
+const frames = frameKinds.map((value) => ({ value, label: frameLabels[value] }));
+const fullSize = { value: null, label: 'Full' };
+
+function Choice<Value>(props: ComponentProps<typeof Segmented<Value>>): ReactElement {
+  return (
+    <View style={styles.choice}>
+      <Text aria-hidden variant="caption" style={styles.label}>
+        {props.label}
+      </Text>
+      <View style={styles.options}>
+        <Segmented {...props} />
+      </View>
+    </View>
+  );
+}
+
+function formatNote(form: ExportForm): string | null {
+  if (form.isPngForced) return 'A removed background is saved as a transparent PNG.';
+  if (form.chosen.format === 'png') return null;
+  if (form.hasTransparentSource) return 'In a JPEG, transparent areas turn white.';
+  if (form.cutOutCount === 0) return null;
+  return `${countOf(form.cutOutCount, 'photo')} with a removed background will be saved as PNG.`;
+}
+
+export const ExportChoices = observer(function ExportChoices({
+  form,
+}: {
+  readonly form: ExportForm;
+}): ReactElement {
+  const { chosen, isPngForced, smallerEdges } = form;
+  const note = formatNote(form);
+  const formats = keysOf(exportFormats).map((value) => ({
+    value,
+    label: exportFormats[value].label,
+    disabled: isPngForced && value !== 'png',
+  }));
+  return (
+    <View style={styles.choices}>
+      <Choice
+        label="Frame"
+        options={frames}
+        value={chosen.frame}
+        onChange={(frame) => form.choose({ frame })}
+      />
+      {smallerEdges.length > 0 && (
+        <Choice
+          label="Size"
+          options={[fullSize, ...smallerEdges.map((value) => ({ value, label: `${value}` }))]}
+          value={chosen.edge}
+          onChange={(edge) => form.choose({ edge })}
+        />
+      )}
+      <Choice
+        label="Format"
+        options={formats}
+        value={chosen.format}
+        onChange={(format) => form.choose({ format })}
+      />
+      {note && (
+        <Text variant="caption" tone="muted">
+          {note}
+        </Text>
+      )}
+      {chosen.format === 'jpeg' && (
+        <Slider
+          range={qualityParameter}
+          value={chosen.quality}
+          onChange={(quality) => form.choose({ quality })}
+          onEnd={() => form.rememberQuality()}
+        />
+      )}
+      <SwitchRow
+        label="Include location"
+        detail="Date, camera and lens are always kept."
+        value={chosen.includeLocation}
+        onChange={(includeLocation) => form.choose({ includeLocation })}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm },
+  choice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  label: { minWidth: 48 },
+  options: { flexGrow: 1, flexBasis: 220 },
+});
