@@ -30,6 +30,13 @@ export class BackupMerge<Local extends Revised> {
     return laterStar(entry, local);
   }
 
+  /** Whether to carry an entry that cannot be read: only a byte-for-byte repeat is left out. */
+  carryUnreadable(hash: string): boolean {
+    const isRepeat = this.settled.has(hash);
+    this.settled.add(hash);
+    return !isRepeat;
+  }
+
   /** The local presets that no carried entry stands for. */
   remaining(): Local[] {
     return [...this.unwritten.values()];

@@ -4,30 +4,33 @@ import { pacer } from '../../domain/pacing';
 import { writeBackupEntry } from '../../formats/backup/backup-entry';
 import { joinJsonArray } from '../../formats/backup/json-array';
 import { mypresetObject } from '../../formats/mypreset/mypreset';
+import type { Identity } from '../../ports/identity';
 import { readDeletedIds } from '../../storage/presets/preset-rows';
-import type { Storage } from '../../storage/storage';
 import { intactAmong, portable } from '../collection/portable';
 import type { Core } from '../core';
 import { openCloudFile, type CloudEntry } from './cloud-file';
 
+type BackupCore = Pick<Core, 'services' | 'storage'>;
+
 /** An entry that stays is passed on as it came, which spares encoding its LUT again. */
-function carried(
+async function carried(
   { bytes, entry }: CloudEntry,
   merge: BackupMerge<CustomPreset>,
-): Uint8Array | null {
-  if (!entry) return bytes;
+  identity: Identity,
+): Promise<Uint8Array | null> {
+  if (!entry) return merge.carryUnreadable(await identity.hash(bytes)) ? bytes : null;
   const star = merge.carry(entry);
   if (!star) return null;
   return star.starredAt === entry.starredAt ? bytes : writeBackupEntry({ ...entry, ...star });
 }
 
 async function* mergedEntries(
-  storage: Storage,
+  { services, storage }: BackupCore,
   merge: BackupMerge<CustomPreset>,
   inCloud: AsyncIterable<CloudEntry> | null,
 ): AsyncGenerator<Uint8Array> {
   for await (const cloudEntry of inCloud ?? []) {
-    const bytes = carried(cloudEntry, merge);
+    const bytes = await carried(cloudEntry, merge, services.identity);
     if (bytes) yield bytes;
   }
   const pause = pacer();
@@ -41,11 +44,12 @@ async function* mergedEntries(
 
 /** Reads the cloud's file, merges the presets into it and writes it, all as one stream. */
 export async function writeBackup(
-  { services, storage }: Pick<Core, 'services' | 'storage'>,
+  core: BackupCore,
   presets: readonly CustomPreset[],
 ): Promise<void> {
+  const { services, storage } = core;
   // A preset that has lost its LUT must not replace an earlier revision that still has it.
   const merge = new BackupMerge(await intactAmong(storage, presets), await readDeletedIds(storage));
   const inCloud = await openCloudFile(services);
-  await services.cloudBackup.write(joinJsonArray(mergedEntries(storage, merge, inCloud)));
+  await services.cloudBackup.write(joinJsonArray(mergedEntries(core, merge, inCloud)));
 }

@@ -83,6 +83,14 @@ export class Collection {
     return this.byId.get(id);
   }
 
+  /** Refuses a built-in and a deleted preset. */
+  editable(id: string): CustomPreset {
+    const preset = this.find(id);
+    if (!preset) throw new Refusal('Preset not found', 'Look for it in Recently deleted.');
+    if (isCustom(preset)) return preset;
+    throw new Refusal('Built-in presets cannot be changed', 'Duplicate it, then change the copy.');
+  }
+
   isFavorite(id: string): boolean {
     const preset = this.find(id);
     if (preset && isCustom(preset)) return preset.favorite;
@@ -184,13 +192,6 @@ export class Collection {
     runInAction(() => (this.stored = { ...this.stored, presets, changeCount }));
   }
 
-  private editable(id: string): CustomPreset {
-    const preset = this.find(id);
-    if (!preset) throw new Refusal('Preset not found', 'Look for it in Recently deleted.');
-    if (isCustom(preset)) return preset;
-    throw new Refusal('Built-in presets cannot be changed', 'Duplicate it, then change the copy.');
-  }
-
   private marked(ids: readonly string[], deletedAt: number | null): CustomPreset[] {
     const wanted = new Set(ids);
     const presets = this.stored.presets.filter(({ id }) => wanted.has(id));
@@ -208,5 +209,6 @@ export class Collection {
 
 export async function openCollection(core: CollectionCore): Promise<Collection> {
   const clipboard = new Clipboard(core, await readClipboardRow(core.storage));
-  return new Collection(core, await readPresetRows(core.storage), clipboard);
+  const stored = await readPresetRows(core.storage, core.services.clock.now());
+  return new Collection(core, stored, clipboard);
 }

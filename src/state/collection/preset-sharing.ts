@@ -2,10 +2,14 @@ import { makeObservable, observableRef, runInAction } from 'mobx';
 import type { CustomPreset } from '../../domain/collection/custom-preset';
 import { fileStem, nameGiver } from '../../domain/collection/names';
 import { countOf } from '../../domain/count-of';
+import { NEUTRAL_SAMPLE } from '../../domain/example-names';
 import { pacer } from '../../domain/pacing';
 import type { Preset } from '../../domain/preset';
+import { applyPreset } from '../../domain/recipe/applying';
+import { neutralRecipe } from '../../domain/recipe/recipe';
 import type { Work } from '../../domain/work';
 import { writeZip, type NamedBytes } from '../../formats/backup/write-zip';
+import { lookAsCube } from '../../formats/cube/look-as-cube';
 import { writeMypreset } from '../../formats/mypreset/mypreset';
 import type { Core } from '../core';
 import { intactAmong, portable } from './portable';
@@ -25,6 +29,18 @@ export class PresetSharing {
     return this.run(async () => {
       const bytes = writeMypreset(await portable(this.core.storage, preset));
       await this.share({ name: `${fileStem(preset.name)}.mypreset`, bytes });
+    });
+  }
+
+  shareCube(preset: Preset): Promise<void> {
+    const { renderer, scenes } = this.core;
+    return this.run(async () => {
+      const lease = await scenes.openExample(NEUTRAL_SAMPLE);
+      const bytes = await lease
+        .scene(applyPreset(neutralRecipe, preset))
+        .then((scene) => lookAsCube(preset.name, (colors) => renderer.mapColors(scene, colors)))
+        .finally(() => lease.release());
+      await this.share({ name: `${fileStem(preset.name)}.cube`, bytes });
     });
   }
 

@@ -57,8 +57,12 @@ export interface StoredPresets {
   readonly changeCount: number;
 }
 
-export async function readPresetRows(connection: Connection): Promise<StoredPresets> {
-  const rows = await connection.query('SELECT * FROM presets ORDER BY position DESC');
+/** Leaves out the rows that the sweep is about to remove. */
+export async function readPresetRows(connection: Connection, now: number): Promise<StoredPresets> {
+  const rows = await connection.query(
+    'SELECT * FROM presets WHERE deletedAt IS NULL OR deletedAt > ? ORDER BY position DESC',
+    [now - TIME_IN_RECENTLY_DELETED],
+  );
   const presets = rows.flatMap((row) => {
     const record = presetRow(row);
     return record instanceof type.errors ? [] : [customPreset(record)];

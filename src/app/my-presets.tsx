@@ -1,0 +1,1 @@
+export { MyPresetsScreen as default } from '../features/my-presets/my-presets-screen';
