@@ -2,9 +2,12 @@ import { Renderer } from '../engine/renderer';
 import type { Services } from '../ports/services';
 import { openStorage } from '../storage/storage';
 import { sweep } from '../storage/sweep';
+import { BackupStore } from './backup/backup-store';
 import { openCollection, type Collection } from './collection/collection';
+import { PresetSharing } from './collection/preset-sharing';
 import type { Core } from './core';
 import { createEditing, type Editing } from './editing/editing';
+import { ExportStore } from './export/export-store';
 import { openLibrary, type Library } from './library/library';
 import { Notices } from './notices';
 import { Scenes } from './scenes/scenes';
@@ -13,7 +16,10 @@ import { openSettings } from './settings/settings';
 export interface AppState extends Core {
   readonly library: Library;
   readonly collection: Collection;
+  readonly backup: BackupStore;
+  readonly presetSharing: PresetSharing;
   readonly editing: Editing;
+  readonly exports: ExportStore;
 }
 
 export async function openCore(services: Services): Promise<Core> {
@@ -33,6 +39,9 @@ export async function openApp(services: Services): Promise<AppState> {
     ...core,
     library,
     collection,
+    backup: new BackupStore(core, collection),
+    presetSharing: new PresetSharing(core),
     editing: createEditing(core, library, collection),
+    exports: new ExportStore(core, library),
   };
 }

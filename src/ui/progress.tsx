@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from './button';
 import { Text } from './text';
-import { radius, space } from './theme';
+import { radius, space, TOUCH_TARGET } from './theme';
 import { themedStyles, useColors } from './theme-context';
 
 interface Props {
@@ -43,7 +43,7 @@ export function Waiting({ label }: Pick<Props, 'label'>): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.lg },
   gauge: { flex: 1, gap: space.sm },
   rail: { height: 3, borderRadius: radius.pill, backgroundColor: colors.track, overflow: 'hidden' },
   fill: { height: '100%', backgroundColor: colors.accent },

@@ -26,6 +26,9 @@ function writeAt(branch: unknown, keys: readonly string[], value: unknown): unkn
 export const valueAt = <Path extends ValuePath>(look: Look, path: Path): LookValues[Path] =>
   readAt(look, path) as LookValues[Path];
 
+export const oneValue = <Path extends ValuePath>(path: Path, value: LookValues[Path]): Values =>
+  recordOf([path], () => value) as Values;
+
 /** The values that a look names, out of `paths`. */
 export const valuesOf = (look: PartialLook, paths: readonly ValuePath[] = valuePaths): Values =>
   recordOf(

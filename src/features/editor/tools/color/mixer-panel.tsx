@@ -1,0 +1,79 @@
+import { action, observable } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { bandParameters, hueBands } from '../../../../domain/recipe/parameters';
+import { keysOf } from '../../../../domain/records';
+import { Dot } from '../../../../ui/dot';
+import { selectionProps } from '../../../../ui/selection';
+import { radius, space } from '../../../../ui/theme';
+import { themedStyles } from '../../../../ui/theme-context';
+import { Touchable } from '../../../../ui/touchable';
+import { RecipeSlider } from '../../recipe-slider';
+import { SliderList } from '../../slider-list';
+import { perEditor, type PanelProps } from '../../tool';
+
+/** How far to each side of a band its hue track reaches, in degrees. */
+const HUE_SPREAD = 35;
+
+const hsl = (hue: number, saturation: number = 80, lightness: number = 54): string =>
+  `hsl(${(hue + 360) % 360}, ${saturation}%, ${lightness}%)`;
+
+const tracks = hueBands.map(({ hue }) => ({
+  hue: [hsl(hue - HUE_SPREAD), hsl(hue), hsl(hue + HUE_SPREAD)],
+  sat: [hsl(hue, 0), hsl(hue, 100)],
+  lum: [hsl(hue, 70, 22), hsl(hue), hsl(hue, 80, 84)],
+}));
+
+const chosenBandOf = perEditor(() => observable.box(0));
+
+export const MixerPanel = observer(function MixerPanel({ editor }: PanelProps): ReactElement {
+  const styles = useStyles();
+  const chosen = chosenBandOf(editor);
+  const band = chosen.get();
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.swatches}
+      >
+        {hueBands.map(({ name, hue }, index) => (
+          <Touchable
+            key={name}
+            aria-label={name}
+            {...selectionProps(index === band)}
+            onPress={action(() => chosen.set(index))}
+            style={styles.target}
+          >
+            <View style={[styles.ring, index === band && styles.chosen]}>
+              <View style={[styles.swatch, { backgroundColor: hsl(hue) }]} />
+            </View>
+            {Object.values(editor.settled.mixer[index]).some(Boolean) && <Dot style={styles.dot} />}
+          </Touchable>
+        ))}
+      </ScrollView>
+      <SliderList>
+        {keysOf(bandParameters).map((name) => (
+          <RecipeSlider
+            key={name}
+            editor={editor}
+            path={`mixer.${band}.${name}`}
+            track={tracks[band][name]}
+          />
+        ))}
+      </SliderList>
+    </>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexGrow: 0, flexShrink: 0 },
+  swatches: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: space.xs },
+  target: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  ring: { padding: 3, borderRadius: radius.pill, borderWidth: 2, borderColor: 'transparent' },
+  chosen: { borderColor: colors.text },
+  swatch: { width: 22, height: 22, borderRadius: radius.pill },
+  dot: { position: 'absolute', top: space.xs, right: space.xs },
+}));

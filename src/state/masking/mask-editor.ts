@@ -1,0 +1,106 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { action, makeObservable, observableRef, when } from 'mobx';
+import type { Brush } from '../../domain/brush';
+import { distance, type Point } from '../../domain/plane';
+import { clearMask } from '../../domain/recipe/selective';
+import { SerialQueue } from '../../domain/serial-queue';
+import { MaskCanvas } from '../../engine/masks/mask-canvas';
+import type { EditorStore } from '../editing/editor-store';
+import { adoptMask, MASK_NOT_SAVED } from './adopt-mask';
+
+/** A finger has to travel this share of the brush's radius before more is painted. */
+const LEAST_DASH = 0.05;
+
+/** Points are 0…1 of the source. */
+export interface Stroke {
+  reach(point: Point): void;
+  finish(): void;
+  discard(): void;
+}
+
+/** Touch selection. A change shows at once, and joins the recipe when its file has been written. */
+export class MaskEditor {
+  /** What to show in place of the recipe's mask. */
+  draft: SkImage | null = null;
+  /** Oldest first. Each began as a copy of the one before. */
+  private unsaved: MaskCanvas[] = [];
+  private readonly saves = new SerialQueue();
+
+  constructor(private readonly editor: EditorStore) {
+    makeObservable<MaskEditor, 'showNewest'>(this, { draft: observableRef, showNewest: action });
+  }
+
+  /** `radius` is in long edges of the source. Null while the photo is not on show. */
+  beginStroke(brush: Brush, radius: number, start: Point): Stroke | null {
+    const canvas = this.openCanvas();
+    if (!canvas) return null;
+    let from = start;
+    const paintTo = (to: Point): void => {
+      canvas.paint({ from, to, radius }, brush);
+      from = to;
+      this.showNewest();
+    };
+    paintTo(start);
+    return {
+      reach(point): void {
+        if (distance(from, point) >= LEAST_DASH * radius) paintTo(point);
+      },
+      finish: () => this.save(canvas),
+      discard: () => this.close(canvas),
+    };
+  }
+
+  invert(): void {
+    const canvas = this.openCanvas();
+    if (!canvas) return;
+    canvas.invert();
+    this.showNewest();
+    this.save(canvas);
+  }
+
+  async clear(): Promise<void> {
+    await this.saved();
+    this.editor.change(clearMask);
+  }
+
+  /** Waits for the changes so far to be stored, or to fail. */
+  saved(): Promise<void> {
+    return this.saves.settled();
+  }
+
+  private openCanvas(): MaskCanvas | null {
+    const { scene, core } = this.editor;
+    if (!scene) return null;
+    const mask = this.draft ?? scene.mask;
+    const canvas = new MaskCanvas(core.services.skia, core.renderer, { ...scene, mask });
+    this.unsaved.push(canvas);
+    return canvas;
+  }
+
+  private save(canvas: MaskCanvas): void {
+    const { editor } = this;
+    const isOnShow = (): boolean => !editor.scene || editor.scene.recipe === editor.recipe;
+    void this.saves.run(async () => {
+      try {
+        await adoptMask(
+          editor,
+          await editor.core.services.codecs.encode(canvas.image, { format: 'png' }),
+        );
+        await when(isOnShow);
+      } catch (error) {
+        editor.core.notices.fail(error, MASK_NOT_SAVED);
+      }
+      this.close(canvas);
+    });
+  }
+
+  private close(canvas: MaskCanvas): void {
+    this.unsaved = this.unsaved.filter((other) => other !== canvas);
+    this.showNewest();
+    canvas.dispose();
+  }
+
+  private showNewest(): void {
+    this.draft = this.unsaved.at(-1)?.image ?? null;
+  }
+}
