@@ -46,7 +46,7 @@ function exposureFor(tone: Percentile): number {
 /** Each slider makes up for how far one percentile is from where a good print has it. */
 function lightFor(tone: Percentile): Partial<Basic> {
   return {
-    contrast: clamp(80 * (0.45 - (tone(0.8) - tone(0.2))), -10, 25),
+    contrast: clamp(80 * (0.45 - (tone(0.8) - tone(0.2))), 0, 25),
     highlights: clamp(220 * (0.76 - tone(0.93)), -55, 0),
     shadows: clamp(250 * (0.22 - tone(0.2)), 0, 45),
     whites: clamp(250 * (0.97 - tone(0.998)), 0, 50),

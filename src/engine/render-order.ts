@@ -13,6 +13,7 @@ import { lutStage } from './stages/lut';
 import { matchStage } from './stages/match';
 import { mixerStage } from './stages/mixer';
 import { motionBlurStage } from './stages/motion-blur';
+import { selectiveStage } from './stages/selective';
 import { spotlightStage } from './stages/spotlight';
 import { textureStage } from './stages/texture';
 
@@ -33,6 +34,7 @@ export const renderOrder: readonly Stage[] = [
   matchStage,
   ...colorStages,
   ...effects,
+  selectiveStage,
   ...specials,
   textureStage,
   frameStage,

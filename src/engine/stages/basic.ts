@@ -1,5 +1,5 @@
 import type { Basic } from '../../domain/recipe/recipe';
-import { balanceStops } from '../../domain/white-balance';
+import { balanceStops, BLOWN_EXPONENT } from '../../domain/white-balance';
 import { exposureIncludes, gainOf } from '../exposure';
 import { withSteps, type Step } from '../layer';
 import { scaled } from '../sliders';
@@ -34,12 +34,19 @@ const LIGHT = `
     return saturate(tones + $whites * tones * tones * tones + $blacks * depth * depth);
   }
 
+  float3 $gainFor(float3 rgb) {
+    float blown = darkest(rgb);
+    for (int squared = 0; squared < ${Math.log2(BLOWN_EXPONENT)}; squared++) blown *= blown;
+    return mix($gain, float3($exposure), blown);
+  }
+
   float4 $apply(float4 color, Place at) {
     float region = $regionTone(color.rgb, at) * $exposure;
     float dodge = $dodge(rolledOff(float2(region), $exposure).x);
-    float3 lit = gained(color.rgb, $gain * dodge);
+    float3 gain = $gainFor(color.rgb) * dodge;
+    float3 lit = gained(color.rgb, gain);
     float2 from = rangeOf(lit);
-    float2 to = $toneCurve(rolledOff(from, $greatestGain * dodge));
+    float2 to = $toneCurve(rolledOff(from, brightest(gain)));
     toneSlope *= $exposure * dodge * slopeBetween(from, to);
     return float4(withRange(lit, from, to), color.a);
   }
@@ -64,14 +71,12 @@ const COLOR = `
 `;
 
 function lightStep(name: string, basic: Basic, context: StageContext, isLocal: boolean): Step {
-  const gain = balanceStops(basic).map((stops) => gainOf(stops + basic.exposure));
   const uniforms = {
-    gain,
-    greatestGain: Math.max(...gain),
+    gain: balanceStops(basic).map((stops) => gainOf(stops + basic.exposure)),
     exposure: gainOf(basic.exposure),
-    shadows: scaled(basic.shadows, 1.1, -0.55),
+    shadows: scaled(basic.shadows, 1.35, -0.55),
     highlights: scaled(basic.highlights, 0.34, -0.28),
-    contrast: scaled(basic.contrast, 1.9, -1.7),
+    contrast: scaled(basic.contrast, 1.9, -1.3),
     whites: scaled(basic.whites, 0.3, -0.15),
     blacks: scaled(basic.blacks, 0.11, -0.2),
   };

@@ -14,7 +14,7 @@ const HUE_REACH = 0.75;
 const MIXER = `
   // In turns, from the color at full chroma.
   float $hueOf(float3 pure) {
-    float fromRed = (1.0 - pure.r + max(pure.g, pure.b) + min(pure.g, pure.b)) / 6.0;
+    float fromRed = (1.0 - pure.r + pure.g + pure.b) / 6.0;
     return mix(1.0 - fromRed, fromRed, step(pure.b, pure.g));
   }
 
@@ -35,7 +35,7 @@ const MIXER = `
     rgb = saturate(mix(float3(grayOf(rgb)), rgb, 1.0 + change.y));
 
     // The hue of a near gray is mostly noise, so its luminance is left alone.
-    float lift = change.z * chroma * chroma / (chroma * (chroma + 0.12) + 0.004);
+    float lift = change.z * chroma * chroma / (chroma * (chroma + 0.14) + 0.01);
     return float4(rgb + rgb * (lift - max(lift, 0.0) * rgb), color.a);
   }
 `;

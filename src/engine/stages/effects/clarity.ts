@@ -11,8 +11,7 @@ const CLARITY = `
     float tone = luma(color.rgb);
     float detail = tone - localTone(tone, $surroundings.eval(at.frame));
     // Strongest in the midtones, and nothing at either end, so that it clips nothing.
-    float boost = $amount * 4.0 * tone * (1.0 - tone);
-    float change = detail * max(boost, -0.9);
+    float change = detail * $amount * 4.0 * tone * (1.0 - tone);
     // Half as a gain and half as a lift, which leaves colors looking as strong as they were.
     return float4(saturate(color.rgb + 0.5 * change * (1.0 + color.rgb / (tone + 0.01))), color.a);
   }
@@ -25,7 +24,7 @@ export const clarityStage: Stage = (picture, context) => {
     name: 'clarity',
     sksl: CLARITY,
     includes: [localToneSksl],
-    uniforms: { amount: scaled(clarity, 1.9, -1.1) },
+    uniforms: { amount: scaled(clarity, 1.9, -0.8) },
     inputs: { surroundings: surroundingsOf(context, DETAIL_SIGMA) },
   });
 };

@@ -4,8 +4,8 @@ import { scaled } from '../../sliders';
 import type { Stage } from '../../stage';
 
 /** Grains along the long edge at size 0, and how many times larger they are at size 100. */
-const MOST_GRAINS = 1400;
-const SIZE_RANGE = 4;
+const MOST_GRAINS = 1500;
+const SIZE_RANGE = 3;
 /** A clump is this many grains wide. */
 const CLUMP_WIDTH = 1.9;
 const FULL_AMOUNT = 0.3;
