@@ -6,6 +6,7 @@ import { sliderRows, type SliderPath } from '../../domain/recipe/fields';
 import type { Recipe } from '../../domain/recipe/recipe';
 import { valueAt } from '../../domain/recipe/values';
 import type { Control } from '../../engine/scene';
+import { useApp } from '../../state/app-context';
 import { Slider, type SliderRange } from '../../ui/slider';
 import type { PanelProps } from './tool';
 
@@ -30,8 +31,13 @@ export const EditorSlider = observer(function EditorSlider({
   write,
   track,
 }: EditorSliderProps): ReactElement {
+  const { hints } = useApp().editing;
   // Through a computed value, so that dragging another slider does not render this one.
   const value = computed(() => read(editor.recipe)).get();
+  const end = (): void => {
+    if (editor.recipe !== editor.settled) hints.offer('reset');
+    editor.endGesture();
+  };
   return (
     <Slider
       range={range}
@@ -39,7 +45,7 @@ export const EditorSlider = observer(function EditorSlider({
       trackColors={track}
       onStart={() => editor.beginGesture(control)}
       onChange={(next) => editor.change((recipe) => write(recipe, next))}
-      onEnd={() => editor.endGesture()}
+      onEnd={end}
     />
   );
 });

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 import type { Rect } from '../../domain/plane';
 import type { Recipe } from '../../domain/recipe/recipe';
-import type { Scene } from '../../engine/scene';
 import type { EditorStore } from '../../state/editing/editor-store';
+import type { Framing } from '../../state/editing/preview';
 
 export interface PanelProps {
   readonly editor: EditorStore;
@@ -15,7 +15,7 @@ export interface OverlayProps extends PanelProps {
 }
 
 /** One tab of the editor. */
-export interface Tool {
+export interface Tool extends Framing {
   readonly name: string;
   readonly icon: LucideIcon;
   /** One row above the panel, beside its Reset button. The tool's name by default. */
@@ -24,10 +24,6 @@ export interface Tool {
   readonly Panel: ComponentType<PanelProps>;
   /** Lies over the photo and the ground around it. `usePhotoTouch` gives it the touches there. */
   readonly Overlay?: ComponentType<OverlayProps>;
-  /** Points to keep clear around the picture, for handles on its edge. Switches zoom off. */
-  readonly margin?: number;
-  /** What the preview shows while this tool is open. It may read observable state. */
-  preview?(scene: Scene, editor: EditorStore): Scene;
   hasChanges(recipe: Recipe): boolean;
   reset(recipe: Recipe): Recipe;
 }

@@ -1,4 +1,4 @@
-import { reaction } from 'mobx';
+import { compareStructural, reaction } from 'mobx';
 import { NEUTRAL_SAMPLE } from '../../domain/example-names';
 import type { Recipe } from '../../domain/recipe/recipe';
 import type { Collection } from '../collection/collection';
@@ -35,7 +35,7 @@ export class Editing {
     const { name, photo, recipe } = await this.library.open(id);
     this.shelves.reveal(recipe.presetId);
     const store = (next: Recipe): void => this.library.change(id, next);
-    return this.open({ kind: 'edit', id, name, photo, store }, recipe);
+    return this.open({ kind: 'edit', id, name, photo }, recipe, store);
   }
 
   /** Edits one of the user's presets on the neutral sample. The caller closes the editor. */
@@ -47,22 +47,34 @@ export class Editing {
         .catch((error: unknown) => this.core.notices.fail(error, 'Couldn’t save the preset'));
     };
     return this.open(
-      { kind: 'preset', id, name: preset.name, photo: NEUTRAL_SAMPLE, store },
+      { kind: 'preset', id, name: preset.name, photo: NEUTRAL_SAMPLE },
       recipeForEditing(preset.recipe),
+      store,
     );
   }
 
-  private async open(subject: Omit<Editable, 'history'>, stored: Recipe): Promise<EditorStore> {
+  private async open(
+    subject: Omit<Editable, 'history'>,
+    stored: Recipe,
+    store: (recipe: Recipe) => void,
+  ): Promise<EditorStore> {
     const lease = await openPhoto(this.core.scenes, subject.photo);
-    const history = this.histories.get(subject.id) ?? new History(stored);
+    const earlier = this.histories.get(subject.id);
+    // A batch action may have changed the recipe since, and has an Undo of its own.
+    const isCurrent = earlier && compareStructural(earlier.present, stored);
+    const history = isCurrent ? earlier : new History(stored, store);
     this.histories.set(subject.id, history);
-    // A batch action may have changed the recipe since this history was last used.
-    history.push(stored);
     const editor = new EditorStore(this.core, { ...subject, history }, lease);
     editor.onClose(
       reaction(
         () => editor.isInGesture,
         (isInGesture) => this.thumbnails.pause(isInGesture),
+      ),
+    );
+    editor.onClose(
+      reaction(
+        () => editor.settled,
+        () => this.hints.offer('compare'),
       ),
     );
     return editor;

@@ -1,4 +1,4 @@
-import { actionBound, computed, makeObservable, observableRef, reaction } from 'mobx';
+import { actionBound, computed, makeObservable, observableRef } from 'mobx';
 import type { Size } from '../../domain/plane';
 import { tweak } from '../../domain/recipe/applying';
 import type { Recipe, Values } from '../../domain/recipe/recipe';
@@ -15,8 +15,8 @@ export interface Editable {
   readonly id: string;
   readonly name: string;
   readonly photo: Photo;
+  /** Stores every step. */
   readonly history: History<Recipe>;
-  store(recipe: Recipe): void;
 }
 
 export class EditorStore {
@@ -46,12 +46,6 @@ export class EditorStore {
       redo: actionBound,
     });
     this.live = new LiveScene(lease, () => this.recipe);
-    this.onClose(
-      reaction(
-        () => this.settled,
-        (recipe) => subject.store(recipe),
-      ),
-    );
   }
 
   /** Changes in every frame of a drag: only the dragged control and the preview should read it. */

@@ -8,7 +8,10 @@ export class History<Value> {
   private past: readonly Value[] = [];
   private future: readonly Value[] = [];
 
-  constructor(present: Value) {
+  constructor(
+    present: Value,
+    private readonly onStep: (present: Value) => void,
+  ) {
     this.present = present;
     makeObservable<History<Value>, 'past' | 'future'>(this, {
       present: observableRef,
@@ -36,17 +39,20 @@ export class History<Value> {
     this.past = [this.present, ...this.past].slice(0, UNDO_STEPS);
     this.present = value;
     this.future = [];
+    this.onStep(value);
   }
 
   undo(): void {
     if (!this.canUndo) return;
     this.future = [this.present, ...this.future];
     [this.present, ...this.past] = this.past;
+    this.onStep(this.present);
   }
 
   redo(): void {
     if (!this.canRedo) return;
     this.past = [this.present, ...this.past];
     [this.present, ...this.future] = this.future;
+    this.onStep(this.present);
   }
 }

@@ -1,4 +1,4 @@
-import { action, actionBound, makeObservable, observableRef, reaction } from 'mobx';
+import { action, makeObservable, observableRef, reaction } from 'mobx';
 import type { Recipe } from '../../domain/recipe/recipe';
 import { problemOf, type Problem } from '../../domain/refusal';
 import type { Scene } from '../../engine/scene';
@@ -19,8 +19,8 @@ export class LiveScene {
     makeObservable<LiveScene, 'show'>(this, {
       scene: observableRef,
       problem: observableRef,
-      refresh: actionBound,
-      fail: actionBound,
+      refresh: action,
+      fail: action,
       close: action,
       show: action,
     });
@@ -41,10 +41,10 @@ export class LiveScene {
     this.refresh();
   }
 
-  fail(error: unknown): void {
+  readonly fail = (error: unknown): void => {
     this.scene = null;
-    this.problem = problemOf(error, 'This photo could not be shown');
-  }
+    this.problem = problemOf(error, 'Couldn’t show this photo');
+  };
 
   close(): void {
     this.isClosed = true;

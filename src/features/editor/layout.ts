@@ -1,0 +1,29 @@
+import { clamp } from '../../domain/numbers';
+import type { Size } from '../../domain/plane';
+
+export const TOP_BAR_HEIGHT = 48;
+export const FILMSTRIP_HEIGHT = 52;
+export const TABS_HEIGHT = 54;
+export const TAB_RAIL_WIDTH = 76;
+
+const TABLET_WIDTH = 700;
+const PHOTO_SHARE = 0.52;
+const PANEL_HEIGHT = { least: 176, most: 280 };
+const PANEL_WIDTH = { least: 280, most: 360, share: 0.36 };
+
+export type PanelLayout =
+  | { readonly isBeside: true; readonly width: number }
+  | { readonly isBeside: false; readonly height: number };
+
+/** Under the photo, the panel takes what leaves the photo over half of the window's height. */
+export function layOutPanel(window: Size, takenHeight: number): PanelLayout {
+  if (window.width >= TABLET_WIDTH || window.width > window.height) {
+    const { least, most, share } = PANEL_WIDTH;
+    return { isBeside: true, width: clamp(Math.round(window.width * share), least, most) };
+  }
+  const spare = window.height * (1 - PHOTO_SHARE) - TOP_BAR_HEIGHT - TABS_HEIGHT - takenHeight;
+  return {
+    isBeside: false,
+    height: clamp(Math.round(spare), PANEL_HEIGHT.least, PANEL_HEIGHT.most),
+  };
+}

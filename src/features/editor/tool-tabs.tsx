@@ -1,0 +1,96 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Dot } from '../../ui/dot';
+import { Icon } from '../../ui/icon';
+import { RevealingRow } from '../../ui/revealing-row';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { themedStyles } from '../../ui/theme-context';
+import { Touchable } from '../../ui/touchable';
+import { TAB_RAIL_WIDTH, TABS_HEIGHT } from './layout';
+import type { PanelProps, Tool } from './tool';
+
+/** Like the platforms' own tab bars, this one lets its labels grow only a little. */
+const LARGEST_LABEL = 1.4;
+
+interface Props extends PanelProps {
+  readonly tools: readonly Tool[];
+  readonly open: Tool;
+  readonly onOpen: (tool: Tool) => void;
+  readonly upright: boolean;
+}
+
+export const ToolTabs = observer(function ToolTabs({
+  editor,
+  tools,
+  open,
+  onOpen,
+  upright,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const tabs = tools.map((tool) => {
+    const tone = tool === open ? 'accent' : 'muted';
+    const hasChanges = tool.hasChanges(editor.settled);
+    return (
+      <Touchable
+        key={tool.name}
+        role="tab"
+        aria-label={tool.name}
+        aria-selected={tool === open}
+        accessibilityHint={hasChanges ? 'Holds changes' : undefined}
+        onPress={() => onOpen(tool)}
+        style={styles.tab}
+      >
+        <View>
+          <Icon icon={tool.icon} tone={tone} />
+          {hasChanges && <Dot style={styles.dot} />}
+        </View>
+        <Text
+          variant="label"
+          tone={tone}
+          maxFontSizeMultiplier={LARGEST_LABEL}
+          style={styles.label}
+        >
+          {tool.name}
+        </Text>
+      </Touchable>
+    );
+  });
+  return upright ? (
+    <ScrollView
+      role="tablist"
+      aria-label="Tools"
+      showsVerticalScrollIndicator={false}
+      style={styles.rail}
+    >
+      {tabs}
+    </ScrollView>
+  ) : (
+    <RevealingRow
+      role="tablist"
+      aria-label="Tools"
+      revealed={tools.indexOf(open)}
+      style={styles.strip}
+      contentContainerStyle={styles.spread}
+    >
+      {tabs}
+    </RevealingRow>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1, borderColor: colors.hairline },
+  spread: { flexGrow: 1 },
+  rail: { flexGrow: 0, width: TAB_RAIL_WIDTH, borderLeftWidth: 1, borderColor: colors.hairline },
+  tab: {
+    height: TABS_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+  },
+  dot: { position: 'absolute', top: 0, right: -space.sm },
+  // In capitals, the eight names would not fit across a phone.
+  label: { textTransform: 'none', letterSpacing: 0, fontWeight: '500' },
+}));

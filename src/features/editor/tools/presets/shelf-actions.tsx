@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '../../../../state/app-context';
+import { Chip, ChipRow } from '../../../../ui/chip';
+import { IconButton } from '../../../../ui/icon-button';
+import { FavoriteButton } from '../../../../views/favorite-button';
+import { startImport } from '../../../../views/start-import';
+import { openPresetPreview, openSavePreset } from '../../links';
+import type { PanelProps } from '../../tool';
+
+export const ShelfActions = observer(function ShelfActions({ editor }: PanelProps): ReactElement {
+  const { collection, editing, importing } = useApp();
+  const { kind, presets } = editing.shelves.open;
+  const isOwnShelf = kind === 'mine' || kind === 'pack';
+  const applied = collection.find(editor.settled.presetId ?? '');
+  const described = applied ?? presets.at(0);
+  return (
+    <>
+      <View style={styles.chips}>
+        <ChipRow>
+          <Chip label="Save Preset" onPress={() => openSavePreset(editor.subject.id)} />
+          {isOwnShelf && <Chip label="Import" onPress={() => startImport(importing)} />}
+          {isOwnShelf && <Chip label="Manage" onPress={() => router.navigate('/my-presets')} />}
+        </ChipRow>
+      </View>
+      {applied && <FavoriteButton presetId={applied.id} />}
+      {described && (
+        <IconButton
+          label="Preset info"
+          icon={Info}
+          onPress={() => openPresetPreview(described.id)}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ chips: { flex: 1 } });
