@@ -1,0 +1,1 @@
+export { LearnLookScreen as default } from '../features/learn-look/learn-look-screen';
