@@ -1,9 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { toHalfFloat } from '../../src/engine/half-float';
 import { bitmapOf, passOf, texels, whole } from '../../src/engine/layer';
-import { Coverage } from '../../src/engine/masks/coverage';
-import { CHANNELS, imageFromHalfFloats } from '../../src/engine/raster';
-import { allOf } from '../../src/engine/regions';
+import { CHANNELS, imageFromHalfFloats, imageFromPixels } from '../../src/engine/raster';
 import type { Renderer } from '../../src/engine/renderer';
 import type { SkiaApi } from '../../src/engine/skia';
 import { MODEL_PIXELS, modelSize } from './model';
@@ -38,9 +36,7 @@ export function refinedMask(
     const guide = bitmapOf(photo);
     const inputs = { photo: texels(guide), weights: whole(bitmapOf(weights)) };
     const pass = passOf(guide.size, { name: 'refine', sksl: REFINE, inputs });
-    return new Coverage(skia, guide.size)
-      .pastePixels(renderer.paint(pass, allOf(guide.size)))
-      .toImage();
+    return imageFromPixels(skia, renderer.paint(pass));
   } finally {
     weights.dispose();
   }

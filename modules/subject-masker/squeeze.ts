@@ -1,7 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Pixels } from '../../src/domain/pixels';
 import { bitmapOf, passOf, whole } from '../../src/engine/layer';
-import { allOf } from '../../src/engine/regions';
 import type { Renderer } from '../../src/engine/renderer';
 import { MODEL_EDGE, modelSize } from './model';
 
@@ -25,5 +24,5 @@ const SQUEEZE = `
 export function squeeze(renderer: Renderer, photo: SkImage): Pixels {
   const inputs = { photo: whole(bitmapOf(photo)) };
   const step = { name: 'squeeze', sksl: SQUEEZE, uniforms: { edge: MODEL_EDGE }, inputs };
-  return renderer.paint(passOf(modelSize, step), allOf(modelSize));
+  return renderer.paint(passOf(modelSize, step));
 }

@@ -8,6 +8,7 @@ import { PresetSharing } from './collection/preset-sharing';
 import type { Core } from './core';
 import { createEditing, type Editing } from './editing/editing';
 import { ExportStore } from './export/export-store';
+import { Importing } from './importing/importing';
 import { openLibrary, type Library } from './library/library';
 import { Notices } from './notices';
 import { Scenes } from './scenes/scenes';
@@ -18,6 +19,7 @@ export interface AppState extends Core {
   readonly collection: Collection;
   readonly backup: BackupStore;
   readonly presetSharing: PresetSharing;
+  readonly importing: Importing;
   readonly editing: Editing;
   readonly exports: ExportStore;
 }
@@ -41,6 +43,7 @@ export async function openApp(services: Services): Promise<AppState> {
     collection,
     backup: new BackupStore(core, collection),
     presetSharing: new PresetSharing(core),
+    importing: new Importing(core, collection),
     editing: createEditing(core, library, collection),
     exports: new ExportStore(core, library),
   };

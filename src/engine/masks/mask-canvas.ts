@@ -1,111 +1,84 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 import type { Brush } from '../../domain/brush';
-import { longEdge, type Point, type Rect } from '../../domain/plane';
-import { around, bitmapOf, passOf, texels, whole, type Bitmap, type Step } from '../layer';
-import { allOf, footprintOf, union } from '../regions';
+import type { Rect } from '../../domain/plane';
+import { around, bitmapOf, passOf, type Bitmap, type Generated, type Step } from '../layer';
+import { serialOf } from '../layer-cache';
+import { imageFromPixels } from '../raster';
+import { allOf } from '../regions';
 import type { Renderer } from '../renderer';
 import type { Scene } from '../scene';
-import type { SkiaApi } from '../skia';
-import { Coverage } from './coverage';
-
-const BRUSH = `
-  // Averaged over a little patch, so that grain under the finger does not count as an edge.
-  float3 $colorAround(float2 middle) {
-    float reach = 0.1 * $radius;
-    float4 sum = $photo.eval(middle + float2(reach, 0.0)) + $photo.eval(middle - float2(reach, 0.0))
-               + $photo.eval(middle + float2(0.0, reach)) + $photo.eval(middle - float2(0.0, reach));
-    return sum.rgb / 4.0;
-  }
-
-  // Light and shade vary across one object, so they count for less than a change of color.
-  float $likeness(float3 a, float3 b) {
-    float shade = luma(a - b);
-    return 1.0 - smoothstep(0.1, 0.2, length(float4(1.4 * (a - b - shade), 0.7 * shade)));
-  }
-
-  float4 $apply(float4 color, Place at) {
-    float2 along = $to - $from;
-    float way = saturate(dot(at.pixel - $from, along) / max(dot(along, along), 0.001));
-    float2 middle = $from + along * way;
-    float core = $radius * (1.0 - $softness);
-    float paint = 1.0 - smoothstep(core - 0.5, $radius + 0.5, distance(at.pixel, middle));
-    paint *= mix(1.0, $likeness($photo.eval(at.pixel).rgb, $colorAround(middle)), $snaps);
-
-    float before = $mask.eval(at.frame).a;
-    return float4(0.0, 0.0, 0.0, mix(max(before, paint), min(before, 1.0 - paint), $erases));
-  }
-`;
-
-const COPY = `float4 $apply(float4 color, Place at) { return $mask.eval(at.frame); }`;
+import { BlendMode, FilterMode, MipmapMode, type SkiaApi } from '../skia';
+import { brushStep, type Dash } from './brush-step';
 
 const INVERT = `
-  float4 $apply(float4 color, Place at) { return float4(0.0, 0.0, 0.0, 1.0 - $mask.eval(at.frame).a); }
+  float4 $apply(float4 color, Place at) {
+    return float4(0.0, 0.0, 0.0, 1.0 - $mask.eval(at.pixel).a);
+  }
 `;
-
-/** A piece of a stroke. Its ends are 0…1 of the source, and its radius is in long edges. */
-export interface Dash {
-  readonly from: Point;
-  readonly to: Point;
-  readonly radius: number;
-}
 
 /** A copy of a scene's mask that can be painted on, at the size of the photo's preview copy. */
 export class MaskCanvas {
-  /** Replaced by every change. */
-  image: SkImage;
   private readonly photo: Bitmap;
-  private readonly coverage: Coverage;
+  private readonly surface: SkSurface;
+  private snapshot: SkImage | null = null;
 
   constructor(
-    skia: SkiaApi,
+    private readonly skia: SkiaApi,
     private readonly renderer: Renderer,
     { source, mask }: Pick<Scene, 'source' | 'mask'>,
   ) {
     this.photo = bitmapOf(source.preview);
-    this.coverage = new Coverage(skia, this.photo.size);
-    const fits =
-      mask?.width() === this.photo.size.width && mask.height() === this.photo.size.height;
-    if (fits) this.coverage.pasteImage(mask);
-    this.image = this.coverage.toImage();
-    if (mask && !fits)
-      this.apply({ name: 'resizeMask', sksl: COPY, inputs: { mask: whole(bitmapOf(mask)) } });
+    const surface = skia.Surface.Make(this.photo.size.width, this.photo.size.height);
+    if (!surface) throw new Error('No memory for the mask');
+    this.surface = surface;
+    if (mask) this.paste(mask, allOf(this.photo.size));
+    else surface.getCanvas().clear(skia.Color('transparent'));
+  }
+
+  /** Lent until the next change. */
+  get image(): SkImage {
+    this.snapshot ??= this.surface.makeImageSnapshot();
+    return this.snapshot;
   }
 
   /** Only the pixels near the dash are drawn again, so a long stroke gets no slower. */
   paint(dash: Dash, brush: Brush): void {
-    const { size } = this.photo;
-    const radius = dash.radius * longEdge(size);
-    const [from, to] = [dash.from, dash.to].map(({ x, y }) => ({
-      x: x * size.width,
-      y: y * size.height,
-      width: 0,
-      height: 0,
-    }));
-    const uniforms = {
-      from: [from.x, from.y],
-      to: [to.x, to.y],
-      radius,
-      softness: brush.softness / 100,
-      erases: Number(brush.erases),
-      snaps: Number(brush.snaps),
-    };
-    const step = { name: 'brush', sksl: BRUSH, uniforms, inputs: { photo: texels(this.photo) } };
-    this.apply(step, footprintOf(around(this.photo, radius), union(from, to)));
+    const { step, region } = brushStep(this.photo, dash, brush);
+    this.apply(step, region);
   }
 
   invert(): void {
-    this.apply({ name: 'invertMask', sksl: INVERT });
+    this.apply({ name: 'invertMask', sksl: INVERT }, allOf(this.photo.size));
   }
 
   dispose(): void {
-    this.image.dispose();
+    this.snapshot?.dispose();
+    this.surface.dispose();
   }
 
-  private apply(step: Step, region: Rect = allOf(this.photo.size)): void {
-    const inputs = { mask: whole(bitmapOf(this.image)), ...step.inputs };
-    const pixels = this.renderer.paint(passOf(this.photo.size, { ...step, inputs }), region);
-    const next = this.coverage.pastePixels(pixels, region).toImage();
-    this.image.dispose();
-    this.image = next;
+  private apply(step: Step, region: Rect): void {
+    const { size } = this.photo;
+    const before: Generated = {
+      kind: 'generated',
+      size,
+      name: 'maskCanvas',
+      key: serialOf(step),
+      generate: (_, part) => this.surface.makeImageSnapshot(part),
+    };
+    const pass = passOf(size, { ...step, inputs: { ...step.inputs, mask: around(before, 0) } });
+    const patch = imageFromPixels(this.skia, this.renderer.paint(pass, region));
+    this.paste(patch, region);
+    patch.dispose();
+  }
+
+  private paste(image: SkImage, region: Rect): void {
+    this.snapshot?.dispose();
+    this.snapshot = null;
+    const [paint, whole] = [this.skia.Paint(), allOf(bitmapOf(image).size)];
+    paint.setBlendMode(BlendMode.Src);
+    this.surface
+      .getCanvas()
+      .drawImageRectOptions(image, whole, region, FilterMode.Linear, MipmapMode.None, paint);
+    paint.dispose();
   }
 }
