@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
 import { openInstall } from './browser/install';
 import { becomeOnlyTab } from './browser/only-tab';
 import { onSignal } from './browser/signals';
@@ -21,8 +22,8 @@ async function start(): Promise<void> {
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
   ]);
   // Skia's package needs CanvasKit at the moment that it is imported.
-  const { launch } = await import('./browser/launch');
-  launch(install);
+  const { createBrowserApp } = await import('./browser/app');
+  registerRootComponent(createBrowserApp(install));
 }
 
 start().catch((error: unknown) => {

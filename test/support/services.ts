@@ -1,8 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { browserCodecs } from '../../dev/codecs/browser-codecs';
 import { defaultLimits, type Limits } from '../../src/domain/limits';
-import { ImageFormat } from '../../src/engine/skia';
 import type { Services } from '../../src/ports/services';
 import { FakeCloud } from './fake-cloud';
 import { FakeDevice } from './fake-device';
@@ -39,14 +39,7 @@ export function testServices({ limits, ...given }: Given = {}): TestServices {
     // Vite turns an imported file into its path from the project's root.
     assets: { read: async (asset) => new Uint8Array(await readFile(join('.', String(asset)))) },
     photoLibrary: new FakePhotoLibrary(files),
-    codecs: {
-      convert: async () => null,
-      decode: async (bytes) => skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes)),
-      encode: async (image, encoding) =>
-        encoding.format === 'jpeg'
-          ? image.encodeToBytes(ImageFormat.JPEG, encoding.quality)
-          : image.encodeToBytes(),
-    },
+    codecs: { ...browserCodecs(skia), convert: async () => null },
     documents: new FakeDocuments(),
     sharing: new FakeSharing(files),
     cloudBackup: new FakeCloud(clock),

@@ -1,9 +1,11 @@
 import { Skia } from '@shopify/react-native-skia';
+import type { ComponentType } from 'react';
+import { createSubjectMasker } from '../../modules/subject-masker';
+import { createApp } from '../../src/create-app';
 import { defaultLimits } from '../../src/domain/limits';
 import { clock } from '../../src/platform/clock';
 import { database } from '../../src/platform/database';
 import { identity } from '../../src/platform/identity';
-import type { Services } from '../../src/ports/services';
 import { browserCodecs } from '../codecs/browser-codecs';
 import { folders, type Install } from '../protocol';
 import { browserAssets } from './assets';
@@ -11,26 +13,26 @@ import { folderCloudBackup } from './cloud-backup';
 import { browserDevice } from './device';
 import { browserDocuments } from './documents';
 import { folderFiles, type Locate } from './files';
+import { loadOnnxRuntime } from './onnx-runtime';
 import { folderPhotoLibrary } from './photo-library';
 import { downloadSharing } from './sharing';
 
 /** The phone's own adapters where their libraries run in a browser, and stand-ins elsewhere. */
-export function browserServices(install: Install): Services {
+export function createBrowserApp(install: Install): ComponentType {
   const locate: Locate = (path) => `${folders.installs}/${install.id}/${path}`;
-  return {
-    skia: Skia,
+  const imaging = { skia: Skia, assets: browserAssets, codecs: browserCodecs(Skia) };
+  return createApp({
+    ...imaging,
     database,
     files: folderFiles(locate),
-    assets: browserAssets,
     photoLibrary: folderPhotoLibrary(locate),
-    codecs: browserCodecs(Skia),
     documents: browserDocuments,
     sharing: downloadSharing(locate),
     cloudBackup: folderCloudBackup,
-    subjectMasker: { mask: () => Promise.resolve(null) },
+    subjectMasker: createSubjectMasker({ ...imaging, loadRuntime: loadOnnxRuntime }),
     device: browserDevice,
     clock,
     identity,
     limits: { ...defaultLimits, ...install.limits },
-  };
+  });
 }
