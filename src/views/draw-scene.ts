@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 import type { Rect } from '../domain/plane';
+import { isSeeThrough } from '../domain/see-through';
 import { imageFromPixels } from '../engine/raster';
 import type { View } from '../engine/renderer';
 import type { Scene } from '../engine/scene';
@@ -38,7 +39,7 @@ export function drawScene(
   scene: Scene,
   view: Required<View>,
 ): void {
-  if (scene.source.hasAlpha || scene.recipe.selective.bgRemoved) {
+  if (isSeeThrough(scene.source, scene.recipe)) {
     drawCheckerboard(services.skia, canvas, view.region);
   }
   renderer.draw(canvas, scene, view);

@@ -35,7 +35,7 @@ export const EditorSlider = observer(function EditorSlider({
   // Through a computed value, so that dragging another slider does not render this one.
   const value = computed(() => read(editor.recipe)).get();
   const end = (): void => {
-    if (editor.recipe !== editor.settled) hints.offer('reset');
+    if (editor.recipe !== editor.settled) hints.offer('reset', 'compare');
     editor.endGesture();
   };
   return (

@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { space, TOUCH_TARGET } from '../../ui/theme';
+import { themedStyles } from '../../ui/theme-context';
 import { Touchable } from '../../ui/touchable';
 import type { PanelProps, Tool } from './tool';
 
@@ -11,6 +12,7 @@ interface Props extends PanelProps {
 }
 
 const ResetButton = observer(function ResetButton({ editor, tool }: Props): ReactElement {
+  const styles = useStyles();
   const hasChanges = tool.hasChanges(editor.settled);
   return (
     <Touchable
@@ -27,10 +29,11 @@ const ResetButton = observer(function ResetButton({ editor, tool }: Props): Reac
 });
 
 export function ToolPanel({ editor, tool }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View role="tabpanel" style={styles.fill}>
       <View style={styles.header}>
-        <View style={styles.fill}>
+        <View style={styles.heading}>
           {tool.Header ? (
             <tool.Header editor={editor} />
           ) : (
@@ -39,6 +42,7 @@ export function ToolPanel({ editor, tool }: Props): ReactElement {
             </Text>
           )}
         </View>
+        {tool.Header && <View style={styles.divider} />}
         <ResetButton editor={editor} tool={tool} />
       </View>
       <View style={styles.fill}>
@@ -48,9 +52,11 @@ export function ToolPanel({ editor, tool }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  heading: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   name: { paddingLeft: space.lg },
   reset: { justifyContent: 'center', paddingLeft: space.md, paddingRight: space.lg },
-});
+  divider: { width: 1, alignSelf: 'stretch', marginVertical: 6, backgroundColor: colors.hairline },
+}));

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dot } from '../../ui/dot';
 import { Icon } from '../../ui/icon';
 import { RevealingRow } from '../../ui/revealing-row';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { space, TOUCH_TARGET } from '../../ui/theme';
 import { themedStyles } from '../../ui/theme-context';
 import { Touchable } from '../../ui/touchable';
 import { TAB_RAIL_WIDTH, TABS_HEIGHT } from './layout';
@@ -13,6 +13,15 @@ import type { PanelProps, Tool } from './tool';
 
 /** Like the platforms' own tab bars, this one lets its labels grow only a little. */
 const LARGEST_LABEL = 1.4;
+
+/** Points. The first is what the tabs need on average when they all fit. */
+const TAB_WIDTH = { snug: 46, scrolling: 56 };
+
+/** Where the tabs do not all fit, the last in sight is cut in half: that shows there are more. */
+function tabWidth(room: number, count: number): number {
+  if (room >= count * TAB_WIDTH.snug) return TOUCH_TARGET;
+  return room / (Math.floor(room / TAB_WIDTH.scrolling) + 0.5);
+}
 
 interface Props extends PanelProps {
   readonly tools: readonly Tool[];
@@ -29,6 +38,7 @@ export const ToolTabs = observer(function ToolTabs({
   upright,
 }: Props): ReactElement {
   const styles = useStyles();
+  const minWidth = tabWidth(useWindowDimensions().width, tools.length);
   const tabs = tools.map((tool) => {
     const tone = tool === open ? 'accent' : 'muted';
     const hasChanges = tool.hasChanges(editor.settled);
@@ -40,7 +50,7 @@ export const ToolTabs = observer(function ToolTabs({
         aria-selected={tool === open}
         accessibilityHint={hasChanges ? 'Holds changes' : undefined}
         onPress={() => onOpen(tool)}
-        style={styles.tab}
+        style={[styles.tab, { minWidth }]}
       >
         <View>
           <Icon icon={tool.icon} tone={tone} />

@@ -5,7 +5,7 @@ import { PixelRatio, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../state/app-context';
 import { Preview } from '../../state/editing/preview';
-import { radius } from '../../ui/theme';
+import { radius, space } from '../../ui/theme';
 import { themedStyles } from '../../ui/theme-context';
 import { Filmstrip } from './filmstrip';
 import { FILMSTRIP_HEIGHT, layOutPanel } from './layout';
@@ -57,5 +57,5 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   controls: { backgroundColor: colors.surface },
-  beside: { flexDirection: 'row', borderTopLeftRadius: radius.group },
+  beside: { flexDirection: 'row', paddingTop: space.xs, borderTopLeftRadius: radius.group },
 }));

@@ -11,14 +11,15 @@ import { DividedView, type ComparisonProps } from './divided-view';
 type Pair = Omit<ComparisonProps, 'size'>;
 
 const GAP = space.xs;
+/** The pictures lie one above the other where that shows them this many times as wide. */
+const WORTH_STACKING = 1.3;
 
 const fit = (picture: Size, box: Size): Size => scaleSize(placePicture(picture, box), 1);
 
-/** The two pictures lie in a row or in a column, whichever shows them larger. */
 function SideBySide({ before, after, box }: Pair & { readonly box: Size }): ReactElement {
   const inRow = fit(before.source.size, { ...box, width: (box.width - GAP) / 2 });
   const inColumn = fit(before.source.size, { ...box, height: (box.height - GAP) / 2 });
-  const isRow = inRow.width >= inColumn.width;
+  const isRow = inColumn.width < inRow.width * WORTH_STACKING;
   return (
     <View style={[styles.pair, isRow && styles.row]}>
       {Object.entries({ Before: before, After: after }).map(([label, scene]) => (

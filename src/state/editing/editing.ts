@@ -71,12 +71,6 @@ export class Editing {
         (isInGesture) => this.thumbnails.pause(isInGesture),
       ),
     );
-    editor.onClose(
-      reaction(
-        () => editor.settled,
-        () => this.hints.offer('compare'),
-      ),
-    );
     return editor;
   }
 }

@@ -21,11 +21,12 @@ export class Hints {
     makeObservable<Hints, 'show'>(this, { text: observableRef, show: action });
   }
 
-  /** While another hint shows, this one waits for its next occasion. */
-  offer(hint: keyof typeof hintTexts): void {
+  /** Shows the first of these that is new. While another shows, they wait for the next occasion. */
+  offer(...hints: readonly (keyof typeof hintTexts)[]): void {
     const { settings, services } = this.core;
     const seen = settings.get(seenHints);
-    if (this.text !== null || seen.includes(hint)) return;
+    const hint = hints.find((name) => !seen.includes(name));
+    if (!hint || this.text !== null) return;
     this.show(hintTexts[hint]);
     services.clock.after(HINT_TIME, () => this.show(null));
     // If this cannot be stored, the worst that follows is seeing the hint again.

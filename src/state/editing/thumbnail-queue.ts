@@ -1,8 +1,8 @@
-import { base64 } from '@scure/base';
 import { scaleSize, type Size } from '../../domain/plane';
 import type { Recipe } from '../../domain/recipe/recipe';
+import { isSeeThrough } from '../../domain/see-through';
 import type { View } from '../../engine/renderer';
-import { encodePixels } from '../../imaging/encode';
+import { dataUriOf } from '../../imaging/data-uri';
 import type { Encoding } from '../../ports/codecs';
 import type { Core } from '../core';
 import { keyOfPhoto, openPhoto, type Photo } from './photo';
@@ -92,10 +92,8 @@ export class ThumbnailQueue {
     try {
       const scene = await lease.scene(recipe);
       const pixels = renderer.render(scene, viewCovering(size, renderer.outputSize(scene)));
-      const isOpaque = !scene.source.hasAlpha && !recipe.selective.bgRemoved;
-      const encoding: Encoding = isOpaque ? OPAQUE : { format: 'png' };
-      const bytes = await encodePixels(services, pixels, encoding);
-      return `data:image/${encoding.format};base64,${base64.encode(bytes)}`;
+      const encoding: Encoding = isSeeThrough(scene.source, recipe) ? { format: 'png' } : OPAQUE;
+      return await dataUriOf(services, pixels, encoding);
     } finally {
       lease.release();
     }

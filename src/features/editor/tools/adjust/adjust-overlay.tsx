@@ -16,7 +16,14 @@ export const AdjustOverlay = observer(function AdjustOverlay({
 }: OverlayProps): ReactElement | null {
   if (eyedropperOf(editor).get()) return <Eyedropper editor={editor} photo={photo} />;
   if (!editor.core.settings.get(histogramSetting)) return null;
-  return <HistogramView editor={editor} channels={CHANNELS} style={styles.histogram} />;
+  const marginRight = Math.max(0, photo.x) + space.sm;
+  return (
+    <HistogramView
+      editor={editor}
+      channels={CHANNELS}
+      style={[styles.histogram, { marginRight }]}
+    />
+  );
 });
 
 const styles = StyleSheet.create({
@@ -24,7 +31,7 @@ const styles = StyleSheet.create({
     width: 128,
     height: 60,
     alignSelf: 'flex-end',
-    margin: space.sm,
+    marginTop: space.sm,
     padding: space.xs,
     borderRadius: radius.photo,
     backgroundColor: onPhoto.shade,

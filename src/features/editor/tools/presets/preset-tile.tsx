@@ -41,7 +41,7 @@ export const PresetTile = observer(function PresetTile({
   const tapped = preset ? applyPreset(settled, preset) : takeOffPreset(settled);
 
   const choose = (): void => {
-    if (preset) editing.hints.offer('strength');
+    if (preset) editing.hints.offer('strength', 'compare');
     editor.change(() => tapped);
   };
 

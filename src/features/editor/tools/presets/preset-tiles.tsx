@@ -11,7 +11,7 @@ import { PresetTile, TILE_GAP } from './preset-tile';
 const SIDE_MARGIN = space.lg - TILE_GAP / 2;
 /** A box this high holds a grid. A lower one holds a single row. */
 const GRID = { leastHeight: 260, columns: 3 };
-const ROW_TILE = { width: 78, mostHeight: 104 };
+const ROW_TILE = { width: 80, mostHeight: 116 };
 
 function tileSizeIn(box: Size, fontScale: number): Size {
   if (box.height >= GRID.leastHeight) {
