@@ -11,6 +11,8 @@ import { Touchable } from './touchable';
 
 interface Props {
   readonly label: string;
+  /** Shown in place of the label, of which it is a part. */
+  readonly shortLabel?: string;
   readonly onPress: () => unknown;
   readonly selected?: boolean;
   readonly icon?: LucideIcon;
@@ -18,7 +20,15 @@ interface Props {
   readonly disabled?: boolean;
 }
 
-export function Chip({ label, onPress, selected, icon, changed, disabled }: Props): ReactElement {
+export function Chip({
+  label,
+  shortLabel,
+  onPress,
+  selected,
+  icon,
+  changed,
+  disabled,
+}: Props): ReactElement {
   const styles = useStyles();
   const tone = selected ? 'surface' : 'text';
   return (
@@ -32,7 +42,7 @@ export function Chip({ label, onPress, selected, icon, changed, disabled }: Prop
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} tone={tone} />}
         <Text variant="caption" tone={tone} numberOfLines={1} style={styles.label}>
-          {label}
+          {shortLabel ?? label}
         </Text>
         {changed && <Dot />}
       </View>

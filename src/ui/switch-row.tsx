@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { ListRow } from './list-row';
 import { space } from './theme';
 import { useColors } from './theme-context';
@@ -28,5 +28,20 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: Props): 
       })}
     />
   );
-  return <ListRow label={label} detail={detail} trailing={control} />;
+  return (
+    <View>
+      <ListRow label={label} detail={detail} trailing={control} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.restOfRow}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  restOfRow: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 64 },
+});

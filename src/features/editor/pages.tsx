@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { Chip, ChipRow } from '../../ui/chip';
 import { perEditor, type OverlayProps, type PanelProps, type Tool } from './tool';
 
-export type Page = Pick<Tool, 'name' | 'Panel' | 'Overlay' | 'preview' | 'hasChanges'>;
+export type Page = Pick<Tool, 'name' | 'Panel' | 'Overlay' | 'preview' | 'hasChanges'> & {
+  readonly shortName?: string;
+};
 
 /** The parts of a tool that has several pages, with a chip for each. */
 export function pages(
@@ -20,6 +22,7 @@ export function pages(
           <Chip
             key={page.name}
             label={page.name}
+            shortLabel={page.shortName}
             selected={page === open.get()}
             changed={page.hasChanges(editor.settled)}
             onPress={action(() => open.set(page))}

@@ -1,4 +1,4 @@
-import Blend from 'lucide-react-native/icons/blend';
+import Palette from 'lucide-react-native/icons/palette';
 import { pages } from '../../pages';
 import { sections } from '../../sections';
 import type { Tool } from '../../tool';
@@ -7,7 +7,7 @@ import { MixerPanel } from './mixer-panel';
 
 export const colorTool: Tool = {
   name: 'Color',
-  icon: Blend,
+  icon: Palette,
   ...sections('mixer', 'grading'),
   ...pages(
     { name: 'Color Mixer', Panel: MixerPanel, ...sections('mixer') },

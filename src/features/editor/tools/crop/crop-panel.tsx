@@ -1,4 +1,4 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import Mirror from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import Ratio from 'lucide-react-native/icons/ratio';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { observer } from 'mobx-react-lite';
@@ -22,7 +22,7 @@ const aspectNames: Readonly<Record<string, string | undefined>> = {
 
 const moves = [
   { label: 'Rotate', icon: RotateCwSquare, apply: turnClockwise },
-  { label: 'Flip', icon: FlipHorizontal2, apply: mirror },
+  { label: 'Flip', icon: Mirror, apply: mirror },
   { label: 'Portrait or landscape', icon: Ratio, apply: swapOrientation },
 ];
 

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { scaleSize } from '../../../../domain/plane';
 import { textureKinds, textureParameters } from '../../../../domain/recipe/parameters';
 import type { TextureKind, Values } from '../../../../domain/recipe/recipe';
 import { withValues } from '../../../../domain/recipe/values';
@@ -14,7 +15,9 @@ import { RecipeThumbnail } from '../../../../views/preset-thumbnail';
 import { RecipeSlider } from '../../recipe-slider';
 import type { PanelProps } from '../../tool';
 
-const THUMBNAIL = { width: 72, height: 80 };
+const TILE = { width: 72, height: 96 };
+/** A tile shows one corner of a larger picture, or specks and fibers would be too small to see. */
+const THUMBNAIL = scaleSize(TILE, 2);
 const FIRST_OPACITY = 70;
 
 const names: Record<TextureKind, string> = {
@@ -47,7 +50,7 @@ export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelPr
               onPress={() => editor.set(texture(kind, current.opacity || FIRST_OPACITY))}
               style={styles.tile}
             >
-              <View>
+              <View style={styles.corner}>
                 <RecipeThumbnail photo={editor.subject.photo} recipe={recipe} size={THUMBNAIL} />
                 {selected && <View style={styles.ring} />}
               </View>
@@ -67,6 +70,7 @@ export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelPr
 
 const useStyles = themedStyles((colors) => ({
   panel: { gap: space.sm, paddingTop: space.sm },
+  corner: { ...TILE, borderRadius: radius.photo, overflow: 'hidden' },
   tile: { gap: space.xs },
   ring: {
     position: 'absolute',

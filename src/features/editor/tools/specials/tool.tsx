@@ -26,6 +26,7 @@ export const specialsTool: Tool = {
   ...pages(
     {
       name: placedEffects.gradient.name,
+      shortName: 'Gradient',
       Panel: (props) => <PlacedEffectPanel {...props} effect="gradient" />,
       Overlay: GradientOverlay,
       ...sections('gradient'),
@@ -36,7 +37,7 @@ export const specialsTool: Tool = {
       Overlay: SpotlightOverlay,
       ...sections('spotlight'),
     },
-    { name: 'Motion Blur', Panel: MotionBlurPanel, ...sections('motionBlur') },
+    { name: 'Motion Blur', shortName: 'Motion', Panel: MotionBlurPanel, ...sections('motionBlur') },
     { name: 'Textures', Panel: TexturesPanel, ...sections('texture') },
   ),
 };
