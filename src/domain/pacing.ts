@@ -1,15 +1,19 @@
-import { checkpoint, type Work } from './work';
+import { Cancelled, checkpoint } from './work';
 
-/** About a dozen presets without a LUT. A pause after each would cost more than the work. */
-const BYTES_BETWEEN_PAUSES = 16 * 1024;
+/** Half a frame. A pause after every small step would take longer than the work. */
+const MILLISECONDS_BETWEEN_PAUSES = 8;
 
-/** Call the result after each step of a job whose steps range from tiny to huge. */
-export function pacer(work: Work = {}): (bytes: number, fraction?: number) => Promise<void> {
-  let sincePause = 0;
-  return async (bytes, fraction = 0) => {
-    sincePause += bytes;
-    if (sincePause < BYTES_BETWEEN_PAUSES) return;
-    sincePause = 0;
-    await checkpoint(work, fraction);
-  };
+/** The same steps, with pauses that let touches through. Throws `Cancelled` if asked to stop. */
+export async function* paced<Step>(
+  steps: AsyncIterable<Step> | Iterable<Step>,
+  signal?: AbortSignal,
+): AsyncGenerator<Step> {
+  let resumedAt = performance.now();
+  for await (const step of steps) {
+    yield step;
+    if (signal?.aborted) throw new Cancelled();
+    if (performance.now() - resumedAt < MILLISECONDS_BETWEEN_PAUSES) continue;
+    await checkpoint({ signal }, 0);
+    resumedAt = performance.now();
+  }
 }

@@ -34,7 +34,7 @@ export function PresetNameSheet({
     isSaving.current = true;
     onSave(name).then(goBack, (error: unknown) => {
       isSaving.current = false;
-      setFailure(problemOf(error, 'Could not save the preset'));
+      setFailure(problemOf(error, 'Couldn’t save the preset'));
     });
   }
 

@@ -1,14 +1,10 @@
-import { laterStar, type Revision, type Star } from './revision';
-
-interface Revised extends Star {
-  readonly revision: Revision;
-}
+import { lineageOf, type EntryHeader } from './revision';
 
 /**
  * Decides what the next backup holds while the old one streams past, an entry at a time. An entry
- * is left out only if it has been seen already, has a descendant, or was deleted on this device.
+ * is left out only if it is a repeat, has a descendant, or was deleted on this device.
  */
-export class BackupMerge<Local extends Revised> {
+export class BackupMerge<Local extends EntryHeader> {
   private readonly unwritten: Map<string, Local>;
   private readonly settled: Set<string>;
 
@@ -18,20 +14,19 @@ export class BackupMerge<Local extends Revised> {
     this.settled = new Set(outdated.filter((id) => !this.unwritten.has(id)));
   }
 
-  /** The star to carry a cloud entry on with, or null to leave the entry out. */
-  carry(entry: Revised): Star | null {
-    const { id, earlier } = entry.revision;
-    if (this.settled.has(id)) return null;
-    const local = this.unwritten.get(id);
-    for (const covered of [id, ...earlier]) {
-      this.settled.add(covered);
-      this.unwritten.delete(covered);
+  /** Whether an entry from the cloud goes into the next backup as it is. */
+  carries({ revision, starredAt }: EntryHeader): boolean {
+    const local = this.unwritten.get(revision.id);
+    if (this.settled.has(revision.id) || (local && local.starredAt > starredAt)) return false;
+    for (const id of lineageOf(revision)) {
+      this.settled.add(id);
+      this.unwritten.delete(id);
     }
-    return laterStar(entry, local);
+    return true;
   }
 
-  /** Whether to carry an entry that cannot be read: only a byte-for-byte repeat is left out. */
-  carryUnreadable(hash: string): boolean {
+  /** An entry that cannot be read is left out only if it repeats another byte for byte. */
+  carriesUnreadable(hash: string): boolean {
     const isRepeat = this.settled.has(hash);
     this.settled.add(hash);
     return !isRepeat;

@@ -6,11 +6,9 @@ import {
   type Stamp,
 } from '../collection/custom-preset';
 import { nameGiver } from '../collection/names';
-import { laterStar, type Revision, type Star } from './revision';
+import { laterStar, type EntryHeader } from './revision';
 
-export interface BackedUpPreset extends PresetDraft, Star {
-  readonly revision: Revision;
-}
+export type BackedUpPreset = PresetDraft & EntryHeader;
 
 /** Each revision once, with its latest star, less those that are deleted or have a descendant. */
 function latestOf(
@@ -26,7 +24,7 @@ function latestOf(
     if (outdated.has(entry.revision.id) || (seen && seen.starredAt >= entry.starredAt)) continue;
     latest.set(entry.revision.id, entry);
   }
-  return [...latest.values()];
+  return [...latest.values()].sort((a, b) => b.createdAt - a.createdAt);
 }
 
 /** The presets that Restore writes: new ones, and local ones that the backup has taken further. */

@@ -18,3 +18,9 @@ export function laterStar(first: Star, second: Star = first): Star {
   const { favorite, starredAt } = second.starredAt > first.starredAt ? second : first;
   return { favorite, starredAt };
 }
+
+/** All that merging needs to know of a preset or of a backup's entry. */
+export interface EntryHeader extends Star {
+  readonly revision: Revision;
+  readonly createdAt: number;
+}

@@ -1,4 +1,4 @@
-import { lineageOf, type Revision, type Star } from '../backup/revision';
+import { lineageOf, type EntryHeader } from '../backup/revision';
 import type { Preset } from '../preset';
 import type { PartialLook } from '../recipe/recipe';
 
@@ -15,10 +15,8 @@ export interface PresetDraft {
 }
 
 /** What is stored of a preset. Times are milliseconds since 1970. */
-export interface PresetRecord extends PresetDraft, Star {
+export interface PresetRecord extends PresetDraft, EntryHeader {
   readonly id: string;
-  readonly revision: Revision;
-  readonly createdAt: number;
   readonly updatedAt: number;
   readonly deletedAt: number | null;
 }

@@ -22,12 +22,12 @@ export function CopySheet({ editId }: { readonly editId: string }): ReactElement
         message: 'Adjustments copied',
         action: {
           label: 'Save as preset',
-          run: () => router.push('/sheets/save-preset?from=clipboard'),
+          run: () => router.navigate('/sheets/save-preset?from=clipboard'),
         },
       });
     } catch (error) {
       setIsCopying(false);
-      notices.fail(error, 'Could not copy the adjustments');
+      notices.fail(error, 'Couldn’t copy the adjustments');
     }
   }
 

@@ -21,13 +21,13 @@ export const CollectionMenu = observer(function CollectionMenu({ onClose }: Prop
       detail: collection.clipboard.look ? undefined : 'First copy adjustments in the Editor',
       icon: ClipboardPaste,
       disabled: !collection.clipboard.look,
-      run: () => router.push('/sheets/save-preset?from=clipboard'),
+      run: () => router.navigate('/sheets/save-preset?from=clipboard'),
     },
     {
       label: 'New preset from before and after',
       detail: 'Learns the look of an edit from any app',
       icon: Images,
-      run: () => router.push('/learn-look'),
+      run: () => router.navigate('/learn-look'),
     },
     {
       label: 'Export all presets',
@@ -40,7 +40,7 @@ export const CollectionMenu = observer(function CollectionMenu({ onClose }: Prop
       label: 'Recently deleted',
       detail: countOf(collection.deleted.length, 'preset'),
       icon: Trash,
-      run: () => router.push('/recently-deleted'),
+      run: () => router.navigate('/recently-deleted'),
     },
   ];
   return <ActionMenu title="My Presets" actions={actions} onClose={onClose} />;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { observer } from 'mobx-react-lite';
@@ -11,11 +10,13 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { goBack } from '../../views/go-back';
 import { PresetTransfers } from '../../views/preset-transfers';
+import { startImport } from '../../views/start-import';
 import { CollectionMenu } from './collection-menu';
 import { PresetBrowser } from './preset-browser';
 
 export const MyPresetsScreen = observer(function MyPresetsScreen(): ReactElement {
-  const { damagedCount } = useApp().collection.stored;
+  const { collection, importing } = useApp();
+  const { damagedCount } = collection.stored;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const footer = (
     <>
@@ -31,7 +32,7 @@ export const MyPresetsScreen = observer(function MyPresetsScreen(): ReactElement
         kind="primary"
         label="Import"
         icon={Download}
-        onPress={() => router.push('/sheets/import')}
+        onPress={() => startImport(importing)}
       />
     </>
   );

@@ -16,7 +16,7 @@ export const recoverPresets = (
 ): Promise<void> =>
   collection.recover(idsOf(presets)).then(
     () => notices.show({ message: `${nameOrCount(presets)} back in My Presets` }),
-    (error: unknown) => notices.fail(error, 'Could not recover'),
+    (error: unknown) => notices.fail(error, 'Couldn’t recover'),
   );
 
 export const deletePresets = (app: App, presets: readonly Preset[]): Promise<void> =>
@@ -26,7 +26,7 @@ export const deletePresets = (app: App, presets: readonly Preset[]): Promise<voi
         message: `${nameOrCount(presets)} deleted`,
         action: { label: 'Undo', run: () => recoverPresets(app, presets) },
       }),
-    (error: unknown) => app.notices.fail(error, 'Could not delete'),
+    (error: unknown) => app.notices.fail(error, 'Couldn’t delete'),
   );
 
 export const erasePresets = (
@@ -35,19 +35,14 @@ export const erasePresets = (
 ): Promise<void> =>
   collection
     .erase(idsOf(presets))
-    .catch((error: unknown) => notices.fail(error, 'Could not delete'));
+    .catch((error: unknown) => notices.fail(error, 'Couldn’t delete'));
 
 export const duplicatePreset = ({ collection, notices }: App, { id }: Preset): Promise<void> =>
   collection.duplicate(id).then(
     (copy) =>
       notices.show({
         message: `“${copy.name}” added to My Presets`,
-        action: { label: 'Edit', run: () => router.push(`/edit-preset/${copy.id}`) },
+        action: { label: 'Edit', run: () => router.navigate(`/edit-preset/${copy.id}`) },
       }),
-    (error: unknown) => notices.fail(error, 'Could not duplicate'),
+    (error: unknown) => notices.fail(error, 'Couldn’t duplicate'),
   );
-
-export const toggleFavorite = ({ collection, notices }: App, { id }: Preset): Promise<void> =>
-  collection
-    .setFavorite(id, !collection.isFavorite(id))
-    .catch((error: unknown) => notices.fail(error, 'Could not change favorites'));

@@ -19,7 +19,7 @@ function cubeNote({ recipe }: Preset): string {
   const { leftOut, approximated } = cubeLossesOf(recipe);
   const sentence = (start: string, names: readonly string[]): string =>
     names.length > 0 ? ` ${start} ${names.join(', ').toLowerCase()}.` : '';
-  const losses = sentence('It cannot hold', leftOut) + sentence('It approximates', approximated);
+  const losses = sentence('Left out:', leftOut) + sentence('Approximated:', approximated);
   return `A LUT for other apps and video editors.${losses}`;
 }
 
@@ -27,12 +27,12 @@ function actionsFor(app: AppState, preset: Preset): MenuAction[] {
   const { id } = preset;
   const forAny: MenuAction[] = [
     { label: 'Duplicate', icon: CopyPlus, run: () => duplicatePreset(app, preset) },
-    { label: 'Preview', icon: Columns2, run: () => router.push(`/preset-preview/${id}`) },
+    { label: 'Preview', icon: Columns2, run: () => router.navigate(`/preset-preview/${id}`) },
   ];
   if (!isCustom(preset)) return forAny;
   return [
-    { label: 'Edit', icon: SlidersHorizontal, run: () => router.push(`/edit-preset/${id}`) },
-    { label: 'Rename', icon: Pencil, run: () => router.push(`/sheets/rename-preset?id=${id}`) },
+    { label: 'Edit', icon: SlidersHorizontal, run: () => router.navigate(`/edit-preset/${id}`) },
+    { label: 'Rename', icon: Pencil, run: () => router.navigate(`/sheets/rename-preset?id=${id}`) },
     ...forAny,
     { label: 'Export .mypreset', icon: Share, run: () => app.presetSharing.shareMypreset(preset) },
     {

@@ -61,7 +61,12 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
               detail={`${countOf(daysLeft(item.deletedAt ?? now, now), 'day')} left`}
               onPress={() => setChosen([item])}
             >
-              <Button compact label="Recover" onPress={() => recoverPresets(app, [item])} />
+              <Button
+                compact
+                kind="plain"
+                label="Recover"
+                onPress={() => recoverPresets(app, [item])}
+              />
             </PresetRow>
           )}
         />

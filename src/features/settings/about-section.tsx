@@ -15,8 +15,8 @@ export function AboutSection(): ReactElement {
     <Section title="About" footnote="Bought once. No subscription and no in-app purchases.">
       <ListRow label="Version" trailing={<Text tone="muted">{appVersion}</Text>} />
       <ListRow label="Privacy" detail={PRIVACY} />
-      <ListRow label="Photo credits" leadsOn onPress={() => router.push('/credits')} />
-      <ListRow label="Licenses" leadsOn onPress={() => router.push('/licenses')} />
+      <ListRow label="Photo credits" leadsOn onPress={() => router.navigate('/credits')} />
+      <ListRow label="Licenses" leadsOn onPress={() => router.navigate('/licenses')} />
     </Section>
   );
 }

@@ -41,7 +41,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
             onChange={(appearance) =>
               settings
                 .set(appearanceSetting, appearance)
-                .catch((error: unknown) => notices.fail(error, 'Could not change the appearance'))
+                .catch((error: unknown) => notices.fail(error, 'Couldn’t change the appearance'))
             }
           />
         </View>
@@ -52,7 +52,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           label="My Presets"
           detail={countOf(collection.custom.length, 'preset')}
           leadsOn
-          onPress={() => router.push('/my-presets')}
+          onPress={() => router.navigate('/my-presets')}
         />
         <ListRow
           icon={Share}

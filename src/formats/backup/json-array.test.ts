@@ -38,7 +38,8 @@ test('a byte-order mark and indentation are passed over', async () => {
 });
 
 test.each(['[]', '[{"a":[1,2]},"b",3]'])('%s is joined as it was split', async (json) => {
-  expect(await text(joinJsonArray(splitJsonArray(inPieces(json, 2))))).toBe(json);
+  const elements = (await elementsOf(json)).map((element) => [Buffer.from(element)]);
+  expect(await text(joinJsonArray(Readable.from(elements)))).toBe(json);
 });
 
 test.each(['', '{}', '<html>', '[{"a":1},{"b":', '["a]', '[1}', '[1] [2]'])(

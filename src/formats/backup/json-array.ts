@@ -95,15 +95,16 @@ export async function* splitJsonArray(
   splitter.end();
 }
 
+/** Each element comes in pieces of its own. */
 export async function* joinJsonArray(
-  elements: AsyncIterable<Uint8Array>,
+  elements: AsyncIterable<Iterable<Uint8Array>>,
 ): AsyncGenerator<Uint8Array> {
   let isFirst = true;
   yield Uint8Array.of(OPEN_ARRAY);
   for await (const element of elements) {
     if (!isFirst) yield Uint8Array.of(COMMA);
     isFirst = false;
-    yield element;
+    yield* element;
   }
   yield Uint8Array.of(CLOSE_ARRAY);
 }

@@ -85,7 +85,7 @@ export class BackupStore {
       await this.core.settings.set(backupOffered, true);
       await this.backUp();
     } catch (error) {
-      this.core.notices.fail(error, 'Could not switch cloud backup');
+      this.core.notices.fail(error, 'Couldn’t switch cloud backup');
     }
   }
 
@@ -112,7 +112,7 @@ export class BackupStore {
       );
       this.core.notices.show(restoreNotice(result));
     } catch (error) {
-      this.core.notices.fail(error, 'Could not restore');
+      this.core.notices.fail(error, 'Couldn’t restore');
     }
     runInAction(() => (this.restoring = null));
   }
@@ -123,7 +123,7 @@ export class BackupStore {
     runInAction(() => (this.failure = null));
     await this.cloudTurns
       .run(() => this.core.services.cloudBackup.setAside())
-      .catch((error: unknown) => this.core.notices.fail(error, 'Could not start a new backup'));
+      .catch((error: unknown) => this.core.notices.fail(error, 'Couldn’t start a new backup'));
     await this.backUp();
   }
 

@@ -1,7 +1,7 @@
-import { pacer } from '../../domain/pacing';
+import type { EntryHeader } from '../../domain/backup/revision';
+import { paced } from '../../domain/pacing';
 import { Refusal } from '../../domain/refusal';
-import type { Work } from '../../domain/work';
-import { readBackupEntry, type BackupEntry } from '../../formats/backup/backup-entry';
+import { readEntryHeader } from '../../formats/backup/backup-entry';
 import { splitJsonArray } from '../../formats/backup/json-array';
 import type { Services } from '../../ports/services';
 
@@ -10,13 +10,13 @@ export const CLOUD_NOT_AVAILABLE = 'Cloud not available';
 export interface CloudEntry {
   readonly bytes: Uint8Array;
   /** Null when this version of the app cannot read it. */
-  readonly entry: BackupEntry | null;
+  readonly header: EntryHeader | null;
 }
 
 /** The entries of the backup and of its conflict versions. Null only if there is surely no file. */
 export async function openCloudFile(
   { cloudBackup, identity }: Services,
-  work?: Work,
+  signal?: AbortSignal,
 ): Promise<AsyncIterable<CloudEntry> | null> {
   if (!(await cloudBackup.isAvailable())) {
     throw new Refusal(CLOUD_NOT_AVAILABLE, 'Sign in to iCloud, then try again.');
@@ -30,13 +30,11 @@ export async function openCloudFile(
   async function* entries(
     versions: readonly AsyncIterable<Uint8Array>[],
   ): AsyncGenerator<CloudEntry> {
-    const pause = pacer(work);
     for (const version of versions) {
       for await (const bytes of splitJsonArray(version)) {
-        yield { bytes, entry: await readBackupEntry(bytes, (json) => identity.hash(json)) };
-        await pause(bytes.length);
+        yield { bytes, header: await readEntryHeader(bytes, (json) => identity.hash(json)) };
       }
     }
   }
-  return entries(file.versions);
+  return paced(entries(file.versions), signal);
 }

@@ -3,7 +3,7 @@ import type { PresetDraft } from '../../domain/collection/custom-preset';
 import { Refusal } from '../../domain/refusal';
 import { UnreadableBackup } from '../../formats/backup/json-array';
 import type { ImportedPreset } from '../../formats/imported-preset';
-import { presetFromMypreset } from '../../formats/mypreset/mypreset';
+import { readMypreset } from '../../formats/mypreset/mypreset';
 import type { Collection } from '../collection/collection';
 import { intactAmong } from '../collection/portable';
 import type { Core } from '../core';
@@ -16,13 +16,14 @@ export interface RestoreResult {
   readonly damage: UnreadableBackup | null;
 }
 
-function presetOrNull(mypreset: object): ImportedPreset | null {
+async function draftOrNull(collection: Collection, bytes: Uint8Array): Promise<PresetDraft | null> {
+  let imported: ImportedPreset;
   try {
-    return presetFromMypreset(mypreset);
-  } catch (error) {
-    if (error instanceof Refusal) return null;
-    throw error;
+    imported = readMypreset(bytes);
+  } catch {
+    return null;
   }
+  return collection.draftOf(imported);
 }
 
 export async function restoreBackup(
@@ -30,36 +31,27 @@ export async function restoreBackup(
   collection: Collection,
   { signal, onRead }: { readonly signal: AbortSignal; readonly onRead: (count: number) => void },
 ): Promise<RestoreResult> {
-  const backedUp: BackedUpPreset[] = [];
-  const inCloud = await openCloudFile(services, {
-    signal,
-    onProgress: () => onRead(backedUp.length),
-  });
+  const inCloud = await openCloudFile(services, signal);
   if (!inCloud) {
     throw new Refusal('No backup found', 'Check that this is the account that you backed up to.');
   }
   const intact = await intactAmong(storage, collection.custom);
-  const alreadyHere = new Map(intact.map((preset) => [preset.revision.id, preset]));
-  const draftOf = async (mypreset: object): Promise<PresetDraft | null> => {
-    const imported = presetOrNull(mypreset);
-    return imported && (await collection.draftOf(imported));
-  };
+  const here = new Map(intact.map((preset) => [preset.revision.id, preset]));
 
-  let unreadableCount = 0;
+  const backedUp: BackedUpPreset[] = [];
+  let readCount = 0;
   let damage = null;
   try {
-    for await (const { entry } of inCloud) {
+    for await (const { header, bytes } of inCloud) {
       const draft =
-        entry && (alreadyHere.get(entry.revision.id) ?? (await draftOf(entry.mypreset)));
-      if (entry && draft) {
-        const { revision, favorite, starredAt } = entry;
-        backedUp.push({ ...draft, revision, favorite, starredAt });
-      } else unreadableCount += 1;
+        header && (here.get(header.revision.id) ?? (await draftOrNull(collection, bytes)));
+      if (draft) backedUp.push({ ...draft, ...header });
+      onRead(++readCount);
     }
   } catch (error) {
     if (!(error instanceof UnreadableBackup)) throw error;
     damage = error;
   }
   const restored = await collection.restore(backedUp);
-  return { restoredCount: restored.length, unreadableCount, damage };
+  return { restoredCount: restored.length, unreadableCount: readCount - backedUp.length, damage };
 }

@@ -3,7 +3,7 @@ import type { CustomPreset } from '../../domain/collection/custom-preset';
 import { fileStem, nameGiver } from '../../domain/collection/names';
 import { countOf } from '../../domain/count-of';
 import { NEUTRAL_SAMPLE } from '../../domain/example-names';
-import { pacer } from '../../domain/pacing';
+import { paced } from '../../domain/pacing';
 import type { Preset } from '../../domain/preset';
 import { applyPreset } from '../../domain/recipe/applying';
 import { neutralRecipe } from '../../domain/recipe/recipe';
@@ -64,8 +64,7 @@ export class PresetSharing {
 
   private async *filesOf(presets: readonly CustomPreset[], work: Work): AsyncGenerator<NamedBytes> {
     const uniqueStem = nameGiver([]);
-    const pause = pacer(work);
-    for (const [index, preset] of presets.entries()) {
+    for await (const [index, preset] of paced(presets.entries(), work.signal)) {
       const { favorite, pack } = preset;
       const bytes = writeMypreset({
         ...(await portable(this.core.storage, preset)),
@@ -73,7 +72,7 @@ export class PresetSharing {
         pack,
       });
       yield { name: `${uniqueStem(fileStem(preset.name))}.mypreset`, bytes };
-      await pause(bytes.length, index / presets.length);
+      work.onProgress?.((index + 1) / presets.length);
     }
   }
 
@@ -91,7 +90,7 @@ export class PresetSharing {
     };
     onProgress(0);
     await job({ signal: controller.signal, onProgress }).catch((error: unknown) =>
-      this.core.notices.fail(error, 'Could not export'),
+      this.core.notices.fail(error, 'Couldn’t export'),
     );
     runInAction(() => (this.progress = null));
   }
