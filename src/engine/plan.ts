@@ -5,6 +5,7 @@ import { longEdge, scaleSize, shortEdge, type Size } from '../domain/plane';
 import { neutralRecipe } from '../domain/recipe/recipe';
 import { valueAt } from '../domain/recipe/values';
 import { keysOf } from '../domain/records';
+import { isSeeThrough } from '../domain/see-through';
 import { passOf, type Pass } from './layer';
 import { renderOrder } from './render-order';
 import type { Scene } from './scene';
@@ -96,6 +97,6 @@ export function planOf(scene: Scene, size: Size): Plan {
   return {
     pass: pipelineOf(scene, withMargin(size, -margin), proxiesOf(scene))(renderOrder.length),
     margin,
-    isOpaque: !scene.source.hasAlpha && !scene.recipe.selective.bgRemoved,
+    isOpaque: !isSeeThrough(scene.source, scene.recipe),
   };
 }

@@ -20,11 +20,11 @@ const TONE_OF_PIXEL = `float $regionTone(float3 rgb, Place at) { return luma(rgb
 const LIGHT = `
   // Shadows and Highlights dodge and burn whole regions, so the detail inside keeps its contrast.
   float $dodge(float tone) {
-    float depth = 1.0 - tone;
+    float depth = (1.0 - tone) * (1.0 - tone);
     float height = tone * tone;
     float nearWhite = height * height;
-    return 1.0 + $shadows * depth * depth * depth
-               + $highlights * height * (1.0 - 0.72 * nearWhite * nearWhite);
+    return 1.0 + $shadows * depth * depth
+               + $highlights * height * (1.0 - 0.55 * nearWhite * nearWhite);
   }
 
   float2 $toneCurve(float2 tones) {
@@ -75,7 +75,7 @@ function lightStep(name: string, basic: Basic, context: StageContext, isLocal: b
     gain: balanceStops(basic).map((stops) => gainOf(stops + basic.exposure)),
     exposure: gainOf(basic.exposure),
     shadows: scaled(basic.shadows, 1.35, -0.55),
-    highlights: scaled(basic.highlights, 0.34, -0.28),
+    highlights: scaled(basic.highlights, 0.34, -0.34),
     contrast: scaled(basic.contrast, 1.9, -1.3),
     whites: scaled(basic.whites, 0.3, -0.15),
     blacks: scaled(basic.blacks, 0.11, -0.2),

@@ -4,7 +4,7 @@ import type { Stage } from '../../stage';
 import { localToneSksl, surroundingsOf } from '../../surroundings';
 
 /** In long edges. */
-const DETAIL_SIGMA = 0.014;
+const DETAIL_SIGMA = 0.028;
 
 const CLARITY = `
   float4 $apply(float4 color, Place at) {

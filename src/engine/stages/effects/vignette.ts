@@ -3,15 +3,16 @@ import { scaled } from '../../sliders';
 import type { Stage } from '../../stage';
 
 /** Distances run from 0 at the middle of the cropped frame to 1 at its corners. */
-const FALLOFF_WIDTH = 0.8;
-const LATEST_START = 0.56;
+const FALLOFF_WIDTH = 0.68;
+const LATEST_START = 0.66;
 
 const VIGNETTE = `
   float4 $apply(float4 color, Place at) {
     float falloff = smoothstep($start, $start + ${FALLOFF_WIDTH}, 1.4142 * length(at.frame - 0.5));
-    // Highlights shine through, as they do when a lens takes light away.
-    float shade = $darken * falloff;
-    float3 rgb = color.rgb * (1.0 - shade + 0.6 * shade * (1.0 - shade) * luma(color.rgb));
+    // A burn: colors deepen and highlights shine through, where a plain multiply would go gray.
+    float kept = (1.0 - $darken * falloff) * (1.0 - $darken * falloff);
+    float3 shine = 0.55 * luma(color.rgb) + 0.3 * color.rgb;
+    float3 rgb = color.rgb * kept / (1.0 - (1.0 - kept) * shine);
     return float4(mix(rgb, float3(1.0), $lighten * falloff), color.a);
   }
 `;
@@ -24,7 +25,7 @@ export const vignetteStage: Stage = (picture, { recipe, isTouched }) => {
     sksl: VIGNETTE,
     uniforms: {
       start: scaled(vignetteMid, LATEST_START),
-      darken: scaled(vignette, 0, 0.96),
+      darken: scaled(vignette, 0, 0.75),
       lighten: scaled(vignette, 0.95, 0),
     },
     dithers: true,
