@@ -3,9 +3,13 @@ import type { Rect, Size } from '../domain/plane';
 import { imageOf } from '../engine/raster';
 import type { Original } from '../engine/scene';
 import { AlphaType, type SkiaApi } from '../engine/skia';
+import { readOrientation, UPRIGHT } from '../formats/exif/read-metadata';
 import { unreadablePhoto } from '../formats/photo/inspect-photo';
-import { emptySrgbPng } from '../formats/photo/png';
+import { isJpeg } from '../formats/photo/jpeg';
+import { emptySrgbPng, withoutOlderSrgbTags } from '../formats/photo/png';
+import { withWebpExifHidden } from '../formats/photo/webp';
 import type { ImagingServices } from './host';
+import { upright } from './upright';
 
 export interface DecodedPhoto extends Original {
   /** A screenshot has the channel too, with every pixel opaque. */
@@ -35,7 +39,9 @@ export async function decodePhoto(
   { skia, codecs }: ImagingServices,
   bytes: Uint8Array,
 ): Promise<DecodedPhoto> {
-  const image = await codecs.decode(bytes);
+  // Skia turns every JPEG, no PNG and only some WebPs, so we turn all but the JPEGs.
+  const orientation = isJpeg(bytes) ? UPRIGHT : readOrientation(bytes);
+  const image = await codecs.decode(withWebpExifHidden(withoutOlderSrgbTags(bytes)));
   if (!image) throw unreadablePhoto();
   const hasAlphaChannel = image.getImageInfo().alphaType !== AlphaType.Opaque;
   const readRegion = (region: Rect): SkImage => {
@@ -44,10 +50,7 @@ export async function decodePhoto(
     if (!(pixels instanceof Uint8Array)) throw unreadablePhoto();
     return imageOf(skia, info, pixels);
   };
-  return {
-    size: { width: image.width(), height: image.height() },
-    hasAlphaChannel,
-    readRegion,
-    dispose: () => image.dispose(),
-  };
+  const size = { width: image.width(), height: image.height() };
+  const original = upright(skia, { size, readRegion }, orientation);
+  return { ...original, hasAlphaChannel, dispose: () => image.dispose() };
 }

@@ -28,7 +28,11 @@ export async function lookOfJob(job: Job, preset: ImportedPreset | null): Promis
 }
 
 /** Adds what belongs to one photo: crop, selective and match. */
-export function recipeOfJob({ recipe: given = {} }: Job, look: Recipe, size: Size): Recipe {
+export function recipeOfJob(
+  { recipe: given = {}, detectSubject }: Job,
+  look: Recipe,
+  size: Size,
+): Recipe {
   const { crop = {}, selective = {}, match = look.match } = given;
   const recipe = recipeSchema({
     ...look,
@@ -37,7 +41,7 @@ export function recipeOfJob({ recipe: given = {} }: Job, look: Recipe, size: Siz
     selective: {
       ...look.selective,
       ...selective,
-      maskId: look.selective.maskId,
+      maskId: detectSubject ? UNSTORED : null,
       subAdjust: { ...look.selective.subAdjust, ...selective.subAdjust },
       otherAdjust: { ...look.selective.otherAdjust, ...selective.otherAdjust },
     },

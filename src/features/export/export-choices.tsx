@@ -34,21 +34,46 @@ function Choice<Value>(props: ComponentProps<typeof Segmented<Value>>): ReactEle
   );
 }
 
-function formatNote(form: ExportForm): string | null {
-  if (form.isPngForced) return 'A removed background is saved as a transparent PNG.';
-  if (form.chosen.format === 'png') return null;
-  if (form.hasTransparentSource) return 'In a JPEG, transparent areas turn white.';
-  if (form.cutOutCount === 0) return null;
-  return `${countOf(form.cutOutCount, 'photo')} with a removed background will be saved as PNG.`;
+function formatNote({
+  chosen,
+  isPngForced,
+  hasTransparentSource,
+  cutOutCount,
+}: ExportForm): string {
+  if (isPngForced) return 'A removed background is saved as a transparent PNG.';
+  if (chosen.format === 'png') return 'Every pixel is kept exactly, in a much larger file.';
+  if (hasTransparentSource) return 'In a JPEG, transparent areas turn white.';
+  if (cutOutCount === 0) return '';
+  return `${countOf(cutOutCount, 'photo')} with a removed background will be saved as PNG.`;
 }
 
-export const ExportChoices = observer(function ExportChoices({
-  form,
-}: {
+interface Props {
   readonly form: ExportForm;
-}): ReactElement {
-  const { chosen, isPngForced, smallerEdges } = form;
+}
+
+const FormatDetails = observer(function FormatDetails({ form }: Props): ReactElement {
   const note = formatNote(form);
+  return (
+    <View style={styles.details}>
+      {form.chosen.format === 'jpeg' && (
+        <Slider
+          range={qualityParameter}
+          value={form.chosen.quality}
+          onChange={(quality) => form.choose({ quality })}
+          onEnd={() => form.rememberQuality()}
+        />
+      )}
+      {note !== '' && (
+        <Text variant="caption" tone="muted">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+export const ExportChoices = observer(function ExportChoices({ form }: Props): ReactElement {
+  const { chosen, isPngForced, smallerEdges } = form;
   const formats = keysOf(exportFormats).map((value) => ({
     value,
     label: exportFormats[value].label,
@@ -76,19 +101,7 @@ export const ExportChoices = observer(function ExportChoices({
         value={chosen.format}
         onChange={(format) => form.choose({ format })}
       />
-      {note && (
-        <Text variant="caption" tone="muted">
-          {note}
-        </Text>
-      )}
-      {chosen.format === 'jpeg' && (
-        <Slider
-          range={qualityParameter}
-          value={chosen.quality}
-          onChange={(quality) => form.choose({ quality })}
-          onEnd={() => form.rememberQuality()}
-        />
-      )}
+      <FormatDetails form={form} />
       <SwitchRow
         label="Include location"
         detail="Date, camera and lens are always kept."
@@ -102,6 +115,8 @@ export const ExportChoices = observer(function ExportChoices({
 const styles = StyleSheet.create({
   choices: { gap: space.sm },
   choice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  // As tall as the slider, so that the rows above stay put when the format changes.
+  details: { minHeight: 48, justifyContent: 'center' },
   label: { minWidth: 48 },
   options: { flexGrow: 1, flexBasis: 220 },
 });

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { countOf } from '../../domain/count-of';
 import { useApp } from '../../state/app-context';
 import { openExport } from '../../state/export/open-export';
@@ -26,7 +27,15 @@ export const ExportSheet = observer(function ExportSheet({ ids }: Props): ReactE
   return (
     <Sheet title={title} onClose={goBack} footer={<ExportFooter {...opened.value} />}>
       <ExportPreview {...opened.value} />
-      {run.progress || run.hasOutcome ? <ExportOutcome run={run} /> : <ExportChoices form={form} />}
+      {run.hasOutcome ? (
+        <ExportOutcome run={run} />
+      ) : (
+        <View aria-disabled={run.isRunning} style={run.isRunning && styles.settled}>
+          <ExportChoices form={form} />
+        </View>
+      )}
     </Sheet>
   );
 });
+
+const styles = StyleSheet.create({ settled: { opacity: 0.35, pointerEvents: 'none' } });

@@ -8,10 +8,11 @@ import { keptTags, type Metadata, type Tag } from './kept-tags';
 const text = type('0 < string <= 256');
 const integers = type('0 < number.integer[] <= 8');
 
+export const UPRIGHT = 1;
+
 type FoundTags = Readonly<Partial<Record<string, { readonly value?: unknown }>>>;
 
-function findTags(bytes: Uint8Array): FoundTags {
-  const exif = Object.values(keptTags).flatMap((table) => Object.keys(table));
+function findTags(bytes: Uint8Array, exif: string[]): FoundTags {
   try {
     return ExifReader.load(bytes, { includeTags: { exif } });
   } catch {
@@ -31,11 +32,17 @@ function numbersOf(tag: Tag, value: unknown): number[] | null {
 
 /** Reads the kept tags, and only those, from a photo in any format. */
 export function readMetadata(bytes: Uint8Array): Metadata {
-  const found = findTags(bytes);
+  const names = Object.values(keptTags).flatMap((table) => Object.keys(table));
+  const found = findTags(bytes, names);
   return recordOf(keysOf(keptTags), (directory) =>
     Object.entries<Tag>(keptTags[directory]).flatMap(([name, tag]) => {
       const numbers = numbersOf(tag, found[name]?.value);
       return numbers ? [{ ...tag, numbers }] : [];
     }),
   );
+}
+
+export function readOrientation(bytes: Uint8Array): number {
+  const value = findTags(bytes, ['Orientation']).Orientation?.value;
+  return typeof value === 'number' ? value : UPRIGHT;
 }

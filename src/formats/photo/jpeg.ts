@@ -33,8 +33,10 @@ function* segmentsOf(bytes: Uint8Array): Generator<Segment> {
   }
 }
 
+export const isJpeg = (bytes: Uint8Array): boolean => hasSignature(bytes, '\xff\xd8\xff');
+
 export function readJpegHeader(bytes: Uint8Array): PhotoHeader | null {
-  if (!hasSignature(bytes, '\xff\xd8\xff')) return null;
+  if (!isJpeg(bytes)) return null;
   const view = viewOf(bytes);
   const segments = [...segmentsOf(bytes)];
   const frame = segments.find(({ marker }) => FRAME_HEADERS.includes(marker));

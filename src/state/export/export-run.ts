@@ -1,4 +1,4 @@
-import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import { countOf } from '../../domain/count-of';
 import { DiskFull, problemOf, type Problem } from '../../domain/refusal';
 import type { ExportOptions } from '../../domain/export-options';
@@ -40,9 +40,14 @@ export class ExportRun {
       saved: observableRef,
       failures: observableRef,
       obstacle: observableRef,
+      isRunning: computed,
       save: action,
       note: action,
     });
+  }
+
+  get isRunning(): boolean {
+    return this.progress !== null;
   }
 
   get unsaved(): string[] {
@@ -64,7 +69,7 @@ export class ExportRun {
 
   /** Saves what is not saved yet. During a try, it only waits for that one. Never rejects. */
   save(options: ExportOptions): Promise<void> {
-    if (this.progress) return this.running;
+    if (this.isRunning) return this.running;
     this.progress = { place: 1, count: this.unsaved.length, fraction: 0 };
     this.failures = [];
     this.obstacle = null;
@@ -85,7 +90,7 @@ export class ExportRun {
 
   /** Stops a try that is under way, and tells the user how far it came. */
   async close(): Promise<void> {
-    const wasRunning = this.progress !== null;
+    const wasRunning = this.isRunning;
     this.cancel();
     await this.running;
     if (wasRunning && this.unsaved.length > 0) {

@@ -8,10 +8,9 @@ import mountains from '../../../assets/examples/mountains.jpg';
 import stream from '../../../assets/examples/stream.jpg';
 import sunset from '../../../assets/examples/sunset.jpg';
 import type { ExampleName } from '../../domain/example-names';
-import type { BundledAsset } from '../../ports/assets';
 
 interface Example {
-  readonly asset: BundledAsset;
+  readonly asset: number;
   readonly author: string;
   readonly license: string;
 }
