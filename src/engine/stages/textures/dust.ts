@@ -16,16 +16,16 @@ export const dust: Texture = {
       Spot unfocused = Spot(spot.at, spot.corner, spot.pixel + 0.004);
 
       float grains = 0.8 * specks(ragged, Scatter(95.0, 0.6 * drift * drift, 1.0), 0.0011)
-                   + specks(ragged, Scatter(33.0, 0.65 * drift, 2.0), 0.0024)
-                   + specks(ragged, Scatter(9.0, 0.6, 3.0), 0.0055)
+                   + specks(ragged, Scatter(33.0, 0.65 * drift, 2.0), 0.003)
+                   + specks(ragged, Scatter(10.0, 0.7, 3.0), 0.0072)
                    + 0.3 * specks(unfocused, Scatter(5.0, 0.4, 4.0), 0.012);
-      float hairs = 0.8 * strands(kinked, Scatter(31.0, 0.07 * drift, 5.0), 0.0004, 1.8)
-                  + strands(kinked, Scatter(10.0, 0.1, 6.0), 0.0005, 2.2)
-                  + strands(kinked, Scatter(4.3, 0.11, 7.0), 0.0006, 1.8);
+      float hairs = 0.8 * strands(kinked, Scatter(31.0, 0.07 * drift, 5.0), 0.0005, 1.8)
+                  + strands(kinked, Scatter(10.0, 0.1, 6.0), 0.0007, 2.2)
+                  + strands(kinked, Scatter(4.3, 0.11, 7.0), 0.0009, 1.8);
       float glint = 0.75 + 0.35 * kinks.z + 0.25 * crumbs.z;
       float powder = 1.0 + 0.45 * bumps(spot, 900.0).z;
 
-      sheet = coat(sheet, $SOOT, 0.7 * specks(ragged, Scatter(17.0, 0.3, 8.0), 0.0026));
+      sheet = coat(sheet, $SOOT, 0.8 * specks(ragged, Scatter(17.0, 0.35, 8.0), 0.0034));
       return coat(sheet, $LINT, powder * (grains + glint * hairs + 0.05 * drift));
     }
   `,

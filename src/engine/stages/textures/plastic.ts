@@ -33,12 +33,13 @@ export const plastic: Texture = {
       float3 ripple = bumps(spot, 37.0);
       float2 at = spot.at + 0.012 * sag.yx + 0.0013 * crinkle.yx + 0.0003 * ripple.xy;
 
-      float2 film = $creases(at, -spot.corner - 0.14, 9.0, 1.25)
-                  + $creases(at, spot.corner + 0.2, 11.0, 1.4)
-                  + $creases(at, (spot.corner + 0.08) * float2(1.0, -1.0), 7.0, 0.9)
-                  + $creases(at, (spot.corner + 0.1) * float2(-1.0, 1.0), 8.0, 0.9)
-                  + 0.4 * $creases(at, -spot.corner - float2(0.05, 0.4), 31.0, 1.4)
-                  + 0.4 * $creases(at, spot.corner + float2(0.4, 0.1), 29.0, 1.5);
+      float span = length(spot.corner);
+      float2 film = $creases(at, -spot.corner - 0.14, 9.0, 1.35 * span)
+                  + $creases(at, spot.corner + 0.2, 11.0, 1.5 * span)
+                  + $creases(at, (spot.corner + 0.08) * float2(1.0, -1.0), 7.0, span)
+                  + $creases(at, (spot.corner + 0.1) * float2(-1.0, 1.0), 8.0, span)
+                  + 0.4 * $creases(at, -spot.corner - float2(0.05, 0.4), 31.0, 1.5 * span)
+                  + 0.4 * $creases(at, spot.corner + float2(0.4, 0.1), 29.0, 1.6 * span);
       float outward = length(spot.at / spot.corner);
       float sparkle = bumps(spot, 640.0).z;
       float peel = 0.025 * crinkle.x + 0.022 * ripple.y + 0.04 * sparkle;

@@ -1,0 +1,24 @@
+import sharp from 'sharp';
+
+const SKIN_TONES = ['#f7dccb', '#ebbfa3', '#d9a67e', '#bd8560', '#96613f', '#6b4229', '#42281c'];
+const PATCH_WIDTH = 100;
+const EDGE = PATCH_WIDTH * SKIN_TONES.length;
+
+/** A PNG of skin from light to dark, each falling from sun into shade, above a ramp of grays. */
+export function skinChart(): Promise<Buffer> {
+  const patches = SKIN_TONES.map(
+    (tone, index) =>
+      `<rect x="${index * PATCH_WIDTH}" width="${PATCH_WIDTH}" height="100%" fill="${tone}"/>`,
+  );
+  const svg = `
+    <svg xmlns="http://www.w3.org/2000/svg" width="${EDGE}" height="${EDGE}">
+      <linearGradient id="shade" x2="0" y2="1">
+        <stop offset="0.35" stop-opacity="0"/><stop offset="1" stop-opacity="0.45"/>
+      </linearGradient>
+      <linearGradient id="grays"><stop stop-color="white"/><stop offset="1"/></linearGradient>
+      ${patches.join('')}
+      <rect width="100%" height="80%" fill="url(#shade)"/>
+      <rect y="80%" width="100%" height="20%" fill="url(#grays)"/>
+    </svg>`;
+  return sharp(Buffer.from(svg)).removeAlpha().png().toBuffer();
+}
