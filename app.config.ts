@@ -63,8 +63,16 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    // From Android 11 on, saving a photo needs no storage permission.
-    ['expo-build-properties', { android: { minSdkVersion: 30 } }],
+    [
+      'expo-build-properties',
+      {
+        // From Android 11 on, saving a photo needs no storage permission.
+        android: { minSdkVersion: 30 },
+        // An app built with Xcode 27 does not launch without this.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
     [
       'expo-media-library',
