@@ -5,7 +5,7 @@ import { applyPreset, paste, setStrength, takeOffPreset, tweak } from './applyin
 import { sliderRows } from './fields';
 import { groups } from './parameters';
 import { neutralRecipe, type Recipe } from './recipe';
-import { recipeSchema } from './schema';
+import { partialLookSchema, recipeSchema } from './schema';
 import { groupsOf, pickGroups, valueAt, valuesOf, withValues } from './values';
 
 const teal = {
@@ -35,6 +35,11 @@ describe('applying a preset', () => {
   test('a preset holds a group if it names any of its fields', () => {
     expect(groupsOf(warm.recipe)).toEqual(['tone', 'color']);
     expect(groupsOf({ texture: { kind: 'dust' } })).toEqual(['specials']);
+  });
+
+  test('a preset that names one late mixer band can be stored', () => {
+    const stored = JSON.stringify(withValues({}, { 'mixer.5.hue': 3 }));
+    expect(valuesOf(partialLookSchema.assert(JSON.parse(stored)))).toEqual({ 'mixer.5.hue': 3 });
   });
 
   test('it replaces the groups that it holds, and the others stay', () => {

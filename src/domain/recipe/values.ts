@@ -19,8 +19,10 @@ const readAt = (root: PartialLook, path: ValuePath): unknown =>
 function writeAt(branch: unknown, keys: readonly string[], value: unknown): unknown {
   if (keys.length === 0) return value;
   const [key, ...rest] = keys;
-  const copy = /^\d+$/.test(key) ? [] : {};
-  return Object.assign(copy, branch, { [key]: writeAt((branch as Branch)?.[key], rest, value) });
+  const written = { [key]: writeAt((branch as Branch)?.[key], rest, value) };
+  if (!/^\d+$/.test(key)) return { ...(branch as Branch), ...written };
+  // The mixer's bands before this one must not be holes, which JSON would store as null.
+  return Array.from(Object.assign([], branch, written), (band: unknown) => band ?? {});
 }
 
 export const valueAt = <Path extends ValuePath>(look: Look, path: Path): LookValues[Path] =>
