@@ -39,7 +39,7 @@ export const EmptyShelf = observer(function EmptyShelf({
         <Button
           label="Restore"
           icon={CloudDownload}
-          disabled={backup.restoring !== null}
+          disabled={backup.isRestoring}
           onPress={() => backup.restore()}
         />
       )}

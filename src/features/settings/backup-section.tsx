@@ -57,7 +57,7 @@ export const BackupSection = observer(function BackupSection(): ReactElement {
         icon={CloudDownload}
         label="Restore"
         detail="Brings presets back and deletes none"
-        disabled={!backup.isAvailable || backup.restoring !== null}
+        disabled={!backup.isAvailable || backup.isRestoring}
         onPress={() => backup.restore()}
       />
     </Section>

@@ -30,7 +30,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
     <Screen
       title="Settings"
       onBack={goBack}
-      footer={(presetSharing.progress ?? backup.restoring) && <PresetTransfers />}
+      footer={(presetSharing.isExporting || backup.isRestoring) && <PresetTransfers />}
     >
       <Section title="Appearance">
         <View style={styles.appearance}>

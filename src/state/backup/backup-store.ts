@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { computed, makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import { problemOf, type Problem } from '../../domain/refusal';
 import { SerialQueue } from '../../domain/serial-queue';
 import { UnreadableBackup } from '../../formats/backup/json-array';
@@ -44,6 +44,7 @@ export class BackupStore {
       isBackingUp: observableRef,
       failure: observableRef,
       restoring: observableRef,
+      isRestoring: computed,
     });
     reaction(
       () => collection.stored.changeCount,
@@ -57,6 +58,10 @@ export class BackupStore {
 
   get isOn(): boolean {
     return this.core.settings.get(cloudBackup);
+  }
+
+  get isRestoring(): boolean {
+    return this.restoring !== null;
   }
 
   get lastBackupAt(): number | null {

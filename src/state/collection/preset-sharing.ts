@@ -1,4 +1,4 @@
-import { makeObservable, observableRef, runInAction } from 'mobx';
+import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { CustomPreset } from '../../domain/collection/custom-preset';
 import { fileStem, nameGiver } from '../../domain/collection/names';
 import { countOf } from '../../domain/count-of';
@@ -22,7 +22,11 @@ export class PresetSharing {
   progress: { readonly fraction: number; readonly cancel: () => void } | null = null;
 
   constructor(private readonly core: Core) {
-    makeObservable(this, { progress: observableRef });
+    makeObservable(this, { progress: observableRef, isExporting: computed });
+  }
+
+  get isExporting(): boolean {
+    return this.progress !== null;
   }
 
   shareMypreset(preset: Preset): Promise<void> {
