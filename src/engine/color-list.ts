@@ -7,6 +7,7 @@ import { CHANNELS } from './raster';
 import { allOf } from './regions';
 import { colorStages } from './render-order';
 import type { Scene } from './scene';
+import type { StageContext } from './stage';
 import { copyStep } from './stages/geometry';
 import { numbersLayer } from './table';
 
@@ -31,12 +32,19 @@ function planOfColors(look: ColorLook, colors: readonly Rgb[]): Pass {
   const size = { width: edge, height: edge };
   const shape = { name: 'colorList', key: serialOf(colors), size };
   const unedited = texels(numbersLayer(shape, (index) => colors[index] ?? []));
-  const context = { ...look, unedited, toSource: identityMatrix, isColorList: true };
-  return colorStages.reduce(
-    (picture, stage) =>
-      stage(picture, { ...context, isTouched: () => false, proxy: () => picture }),
-    passOf(size, copyStep(unedited)),
-  );
+  const list = passOf(size, copyStep(unedited));
+  const context: StageContext = {
+    ...look,
+    size,
+    unedited,
+    toSource: identityMatrix,
+    isColorList: true,
+    isDragging: false,
+    isTouched: () => false,
+    proxy: () => list,
+    uneditedProxy: () => list,
+  };
+  return colorStages.reduce((picture, stage) => stage(picture, context), list);
 }
 
 export function mapColors(painter: Painter, look: ColorLook, colors: readonly Rgb[]): Rgb[] {

@@ -7,6 +7,8 @@ import { contains } from './regions';
 
 const MOST_BYTES = 48 * MEGABYTE;
 const MOST_PIECES = 256;
+/** What so many of the latest renders used stays whatever its size, or a tablet would thrash. */
+const RECENT_RENDERS = 3;
 
 /** Part of a layer, as a raster image. */
 export interface Piece {
@@ -64,8 +66,13 @@ function identityOf(layer: Layer): Identity {
  * others. Past its budget, the least recently used go first.
  */
 export class LayerCache {
-  private readonly pieces = new Map<string, Piece & Identity>();
+  private readonly pieces = new Map<string, Piece & Identity & { usedIn: number }>();
   private bytes = 0;
+  private renders = 0;
+
+  startRender(): void {
+    this.renders++;
+  }
 
   /** The image is lent until the next call. A shader made from it keeps its pixels alive. */
   pieceOf(layer: Layer, region: Rect, make: () => SkImage): Piece {
@@ -73,15 +80,16 @@ export class LayerCache {
     const kept = this.pieces.get(role);
     if (kept?.content === content && contains(kept.region, region)) {
       this.pieces.delete(role);
-      this.pieces.set(role, kept);
+      this.pieces.set(role, { ...kept, usedIn: this.renders });
       return kept;
     }
-    const piece = { role, content, region, image: make() };
+    const piece = { role, content, region, image: make(), usedIn: this.renders };
     this.drop(role);
     this.bytes += bytesOf(region);
-    for (const oldest of this.pieces.keys()) {
-      if (this.bytes <= MOST_BYTES && this.pieces.size < MOST_PIECES) break;
-      this.drop(oldest);
+    for (const oldest of this.pieces.values()) {
+      const fits = this.bytes <= MOST_BYTES && this.pieces.size < MOST_PIECES;
+      if (fits || oldest.usedIn > this.renders - RECENT_RENDERS) break;
+      this.drop(oldest.role);
     }
     this.pieces.set(role, piece);
     return piece;

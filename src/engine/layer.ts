@@ -13,6 +13,8 @@ export interface Pass {
   readonly steps: readonly Step[];
   /** The sigma, in pixels, of a Gaussian blur over the result. */
   readonly blur?: number;
+  /** Compiles the uniforms in as constants: faster for each pixel, but a new shader for each value. */
+  readonly isFixed?: boolean;
 }
 
 export interface Bitmap {
@@ -46,6 +48,8 @@ export interface Step {
   readonly includes?: readonly string[];
   readonly uniforms?: Readonly<Record<string, Uniform>>;
   readonly inputs?: Readonly<Record<string, Input>>;
+  /** Inputs that are read only at the pixel itself, which is cheaper. Each is a `float4`. */
+  readonly samples?: Readonly<Record<string, Input>>;
   /** Set by a step that makes a smooth falloff, which would band in eight bits. */
   readonly dithers?: boolean;
 }
@@ -58,18 +62,20 @@ export interface Input {
   readonly filter: 'nearest' | 'linear' | 'cubic';
   /** How far from `at.pixel` the step samples: the overlap of tiles. Without it, anywhere. */
   readonly reach?: Point;
-  /** Tiles the plane with the layer, in place of extending its edges. */
-  readonly repeats?: boolean;
 }
 
 /** The first step gets transparent black, so it takes its color from an input. */
 export const passOf = (size: Size, ...steps: Step[]): Pass => ({ kind: 'pass', size, steps });
 
-export const withSteps = (pass: Pass, ...steps: Step[]): Pass =>
-  passOf(pass.size, ...pass.steps, ...steps);
+/** A step that the pass has already, such as one that measures detail, is not taken twice. */
+export function withSteps(pass: Pass, ...steps: Step[]): Pass {
+  const all = [...pass.steps, ...steps];
+  const isFirst = (step: Step): boolean => all.find(({ name }) => name === step.name) === step;
+  return passOf(pass.size, ...all.filter(isFirst));
+}
 
 export const inputsOf = (pass: Pass): Input[] =>
-  pass.steps.flatMap((step) => Object.values(step.inputs ?? {}));
+  pass.steps.flatMap((step) => Object.values({ ...step.inputs, ...step.samples }));
 
 /** For proxies: the pass is drawn past its edges first, so that they do not darken. */
 export const blurred = (pass: Pass, sigma: number): Layer => ({ ...pass, blur: sigma });
@@ -93,6 +99,16 @@ export const texels = (layer: Layer): Input => ({
   matrix: identityMatrix,
   filter: 'nearest',
 });
+
+/** A proxy, enlarged to cover a pass of `size`. */
+export const stretched = (layer: Layer, size: Size): Input => ({
+  layer,
+  matrix: scaling(layer.size.width / size.width, layer.size.height / size.height),
+  filter: 'linear',
+});
+
+/** A layer of the pass's own size, pixel for pixel. */
+export const aligned = (layer: Layer): Input => ({ ...texels(layer), reach: { x: 0, y: 0 } });
 
 /** A layer of the pass's own size, sampled up to `across` and `down` pixels from `at.pixel`. */
 export const around = (layer: Layer, across: number, down: number = across): Input => ({

@@ -31,15 +31,13 @@ export class Painter {
   }
 
   draw(canvas: SkCanvas, pass: Pass, region: Rect): void {
+    this.cache.startRender();
     this.withDrawing(pass, region, BlendMode.SrcOver, (draw) => draw(canvas));
   }
 
   pixelsOf(pass: Pass, region: Rect, alphaType: AlphaType = AlphaType.Unpremul): Pixels {
-    const padding = Math.ceil(BLUR_REACH * (pass.blur ?? 0));
-    const padded = widened(region, { x: padding, y: padding });
-    return this.withDrawing(pass, padded, BlendMode.Src, (draw) =>
-      this.offscreen.capture(region, alphaType, draw),
-    );
+    this.cache.startRender();
+    return this.capture(pass, region, alphaType);
   }
 
   forget(): void {
@@ -50,6 +48,14 @@ export class Painter {
     this.cache.clear();
     this.programs.dispose();
     this.offscreen.dispose();
+  }
+
+  private capture(pass: Pass, region: Rect, alphaType: AlphaType): Pixels {
+    const padding = Math.ceil(BLUR_REACH * (pass.blur ?? 0));
+    const padded = widened(region, { x: padding, y: padding });
+    return this.withDrawing(pass, padded, BlendMode.Src, (draw) =>
+      this.offscreen.capture(region, alphaType, draw),
+    );
   }
 
   /** Every input is ready before anything is drawn, because making one takes the surface. */
@@ -113,7 +119,7 @@ export class Painter {
 
   private imageOf(layer: Pass | Generated, region: Rect): SkImage {
     if (layer.kind === 'generated') return layer.generate(this.skia, region);
-    const pixels = this.pixelsOf(layer, region, AlphaType.Premul);
+    const pixels = this.capture(layer, region, AlphaType.Premul);
     return imageFromPixels(this.skia, pixels, AlphaType.Premul);
   }
 }

@@ -66,7 +66,9 @@ function pipelineOf(scene: Scene, size: Size, proxies: (edge: number) => Pipelin
   const touched = touchedPaths(scene);
   const isTouched = (path: string): boolean =>
     touched.some((control) => `${control}.`.startsWith(`${path}.`));
-  const context = { ...scene, toSource, unedited, isTouched };
+  const isDragging = touched.length > 0 && !isTouched('crop');
+  const uneditedProxy = (edge: number): Pass => proxies(edge)(0);
+  const context = { ...scene, size, toSource, unedited, uneditedProxy, isTouched, isDragging };
   const pictures = [passOf(size, copyStep(unedited))];
   return (stageCount) => {
     for (let done = pictures.length - 1; done < stageCount; done++) {

@@ -20,16 +20,6 @@ export const prelude = `
   float brightest(float3 rgb) { return max(rgb.r, max(rgb.g, rgb.b)); }
   float darkest(float3 rgb) { return min(rgb.r, min(rgb.g, rgb.b)); }
 
-  float3 toLinear(float3 rgb) {
-    float3 curved = pow((max(rgb, 0.0) + 0.055) / 1.055, float3(2.4));
-    return mix(rgb / 12.92, curved, step(0.04045, rgb));
-  }
-
-  float3 toSrgb(float3 light) {
-    float3 curved = 1.055 * pow(max(light, 0.0031308), float3(1.0 / 2.4)) - 0.055;
-    return mix(light * 12.92, curved, step(0.0031308, light));
-  }
-
   float4 unpremultiplied(float4 color) { return float4(color.rgb / max(color.a, 0.0001), color.a); }
 
   float2 project(float3x3 rows, float2 point) {

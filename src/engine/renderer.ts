@@ -13,6 +13,9 @@ import type { Original, Scene } from './scene';
 import { AlphaType, type SkiaApi } from './skia';
 import { copyStep, croppedOriginal } from './stages/geometry';
 
+/** An export of more tiles than this repays compiling a shader with its own numbers in it. */
+const TILES_WORTH_A_SHADER = 6;
+
 /** What to show of a scene. */
 export interface View {
   /** The whole output in pixels: `outputSize(scene)` at any scale. */
@@ -62,7 +65,9 @@ export class Renderer {
 
   /** For exports: lets touches through between tiles, and can be cancelled. */
   async renderInTiles(scene: Scene, size: Size, work: Work): Promise<Pixels> {
-    return this.pixelsInTiles(planOf(scene, size), size, work);
+    const plan = planOf(scene, size);
+    const isFixed = size.width * size.height > TILES_WORTH_A_SHADER * this.limits.tileEdge ** 2;
+    return this.pixelsInTiles({ ...plan, pass: { ...plan.pass, isFixed } }, size, work);
   }
 
   /** Makes the preview copy of a photo that has none yet. */

@@ -9,7 +9,7 @@ const CUBIC = { b: 0, c: 0.5 } as const;
 
 /** The shader through which a step reads a piece of a layer as if it had the whole. */
 export function samplerOf(skia: SkiaApi, input: Input, { image, region }: Piece): SkShader {
-  const edges = input.repeats ? TileMode.Repeat : TileMode.Clamp;
+  const edges = TileMode.Clamp;
   const filter = input.filter === 'nearest' ? FilterMode.Nearest : FilterMode.Linear;
   const placing = skia.Matrix(chain(translation(region.x, region.y), invert(input.matrix)));
   const sampler =

@@ -1,21 +1,16 @@
 import type { Basic } from '../../domain/recipe/recipe';
 import { balanceStops, BLOWN_EXPONENT } from '../../domain/white-balance';
+import { broadDetailStep } from '../detail';
 import { exposureIncludes, gainOf } from '../exposure';
 import { withSteps, type Step } from '../layer';
 import { scaled } from '../sliders';
 import type { Stage, StageContext } from '../stage';
-import { localToneSksl, surroundingsOf } from '../surroundings';
-
-/** In long edges: how wide a patch must be to count as a shadow or a highlight, not as detail. */
-const REGION_SIGMA = 0.025;
 
 const TONE_OF_REGION = `
-  float $regionTone(float3 rgb, Place at) {
-    return localTone(luma(rgb), $surroundings.eval(at.frame));
-  }
+  float $regionTone(float3 rgb) { return saturate(luma(rgb) - broadDetail * toneSlope); }
 `;
 
-const TONE_OF_PIXEL = `float $regionTone(float3 rgb, Place at) { return luma(rgb); }`;
+const TONE_OF_PIXEL = `float $regionTone(float3 rgb) { return luma(rgb); }`;
 
 const LIGHT = `
   // Shadows and Highlights dodge and burn whole regions, so the detail inside keeps its contrast.
@@ -41,7 +36,7 @@ const LIGHT = `
   }
 
   float4 $apply(float4 color, Place at) {
-    float region = $regionTone(color.rgb, at) * $exposure;
+    float region = $regionTone(color.rgb) * $exposure;
     float dodge = $dodge(rolledOff(float2(region), $exposure).x);
     float3 gain = $gainFor(color.rgb) * dodge;
     float3 lit = gained(color.rgb, gain);
@@ -70,7 +65,7 @@ const COLOR = `
   }
 `;
 
-function lightStep(name: string, basic: Basic, context: StageContext, isLocal: boolean): Step {
+function lightSteps(name: string, basic: Basic, context: StageContext, isLocal: boolean): Step[] {
   const uniforms = {
     gain: balanceStops(basic).map((stops) => gainOf(stops + basic.exposure)),
     exposure: gainOf(basic.exposure),
@@ -80,17 +75,12 @@ function lightStep(name: string, basic: Basic, context: StageContext, isLocal: b
     whites: scaled(basic.whites, 0.3, -0.15),
     blacks: scaled(basic.blacks, 0.11, -0.2),
   };
-  if (!isLocal) {
-    const sksl = TONE_OF_PIXEL + LIGHT;
-    return { name: `${name}Light`, sksl, includes: exposureIncludes, uniforms };
-  }
-  return {
-    name: `${name}LocalLight`,
-    sksl: TONE_OF_REGION + LIGHT,
-    includes: [...exposureIncludes, localToneSksl],
-    uniforms,
-    inputs: { surroundings: surroundingsOf(context, REGION_SIGMA) },
-  };
+  const light = { includes: exposureIncludes, uniforms };
+  if (!isLocal) return [{ ...light, name: `${name}Light`, sksl: TONE_OF_PIXEL + LIGHT }];
+  return [
+    broadDetailStep(context),
+    { ...light, name: `${name}LocalLight`, sksl: TONE_OF_REGION + LIGHT },
+  ];
 }
 
 const colorStep = (name: string, { vibrance, saturation }: Basic): Step => ({
@@ -119,7 +109,7 @@ export function basicSteps(
     isTouched || values.some((value) => value !== 0);
   const isLocal = isInForce(basic.highlights, basic.shadows) && !context.isColorList;
   return [
-    ...(isInForce(...Object.values(light)) ? [lightStep(name, basic, context, isLocal)] : []),
+    ...(isInForce(...Object.values(light)) ? lightSteps(name, basic, context, isLocal) : []),
     ...(isInForce(vibrance, saturation) ? [colorStep(name, basic)] : []),
   ];
 }

@@ -1,7 +1,7 @@
 import { cornersOf } from '../../domain/crop/picture';
-import { chain, identityMatrix, mapPoint, scaling, type Matrix } from '../../domain/matrix';
+import { chain, mapPoint, scaling, type Matrix } from '../../domain/matrix';
 import { distance, type Size } from '../../domain/plane';
-import { bitmapOf, passOf, type Input, type Layer, type Step } from '../layer';
+import { aligned, bitmapOf, passOf, type Input, type Layer, type Step } from '../layer';
 import { serialOf } from '../layer-cache';
 import { allOf } from '../regions';
 import type { Original, Source } from '../scene';
@@ -17,7 +17,7 @@ const GRID_TOLERANCE = 0.01;
 
 const COPY = `
   float4 $apply(float4 color, Place at) {
-    color = unpremultiplied($photo.eval(at.pixel));
+    color = unpremultiplied($photo);
     uneditedTone = luma(color.rgb);
     return color;
   }
@@ -35,7 +35,7 @@ const SHRINK = `
   }
 `;
 
-export const copyStep = (photo: Input): Step => ({ name: 'copy', sksl: COPY, inputs: { photo } });
+export const copyStep = (photo: Input): Step => ({ name: 'copy', sksl: COPY, samples: { photo } });
 
 const through = (layer: Layer, matrix: Matrix, filter: Input['filter']): Input => ({
   layer,
@@ -79,7 +79,7 @@ function resampled(layer: Layer, matrix: Matrix, size: Size): Input {
     density > MOST_CUBIC_DENSITY
       ? { name: 'shrink', sksl: SHRINK, inputs: { photo: through(layer, matrix, 'linear') } }
       : copyStep(through(layer, matrix, 'cubic'));
-  return through(passOf(size, step), identityMatrix, 'nearest');
+  return aligned(passOf(size, step));
 }
 
 /** `toSource` takes 0…1 of the result to 0…1 of the layer. */

@@ -36,7 +36,9 @@ const MIXER = `
 
     // The hue of a near gray is mostly noise, so its luminance is left alone.
     float lift = change.z * chroma * chroma / (chroma * (chroma + 0.14) + 0.01);
-    return float4(rgb + rgb * (lift - max(lift, 0.0) * rgb), color.a);
+    float3 gain = 1.0 + lift - max(lift, 0.0) * rgb;
+    toneSlope *= gain.g;
+    return float4(rgb * gain, color.a);
   }
 `;
 

@@ -1,17 +1,13 @@
+import { broadDetailStep } from '../../detail';
 import { withSteps } from '../../layer';
 import { scaled } from '../../sliders';
 import type { Stage } from '../../stage';
-import { localToneSksl, surroundingsOf } from '../../surroundings';
-
-/** In long edges. */
-const DETAIL_SIGMA = 0.028;
 
 const CLARITY = `
   float4 $apply(float4 color, Place at) {
     float tone = luma(color.rgb);
-    float detail = tone - localTone(tone, $surroundings.eval(at.frame));
     // Strongest in the midtones, and nothing at either end, so that it clips nothing.
-    float change = detail * $amount * 4.0 * tone * (1.0 - tone);
+    float change = $amount * broadDetail * toneSlope * 4.0 * tone * (1.0 - tone);
     // Half as a gain and half as a lift, which leaves colors looking as strong as they were.
     return float4(saturate(color.rgb + 0.5 * change * (1.0 + color.rgb / (tone + 0.01))), color.a);
   }
@@ -20,11 +16,6 @@ const CLARITY = `
 export const clarityStage: Stage = (picture, context) => {
   const { clarity } = context.recipe.effects;
   if (clarity === 0 && !context.isTouched('effects.clarity')) return picture;
-  return withSteps(picture, {
-    name: 'clarity',
-    sksl: CLARITY,
-    includes: [localToneSksl],
-    uniforms: { amount: scaled(clarity, 1.9, -0.8) },
-    inputs: { surroundings: surroundingsOf(context, DETAIL_SIGMA) },
-  });
+  const uniforms = { amount: scaled(clarity, 1.9, -0.8) };
+  return withSteps(picture, broadDetailStep(context), { name: 'clarity', sksl: CLARITY, uniforms });
 };

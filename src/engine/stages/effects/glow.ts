@@ -1,8 +1,8 @@
-import { withSteps, type Step } from '../../layer';
+import { blurred, stretched, withSteps, type Step } from '../../layer';
 import { scaled } from '../../sliders';
 import type { Stage } from '../../stage';
-import { widelyBlurred } from '../../surroundings';
 
+const PROXY_EDGE = 112;
 /** In long edges. */
 const GLOW_SIGMA = 0.018;
 
@@ -15,7 +15,7 @@ const light: Step = {
 /** A diffusion filter: some light is scattered from everywhere, and bright areas bloom. */
 const GLOW = `
   float4 $apply(float4 color, Place at) {
-    float3 scattered = unpremultiplied($scattered.eval(at.frame)).rgb;
+    float3 scattered = unpremultiplied($scattered).rgb;
     float3 light = mix(color.rgb * color.rgb, scattered, $haze);
     light += (1.0 - light) * scattered * (luma(scattered) * $bloom);
     return float4(sqrt(light), color.a);
@@ -25,11 +25,12 @@ const GLOW = `
 export const glowStage: Stage = (picture, context) => {
   const { glow } = context.recipe.effects;
   if (glow === 0 && !context.isTouched('effects.glow')) return picture;
+  const scattered = blurred(withSteps(context.proxy(PROXY_EDGE), light), GLOW_SIGMA * PROXY_EDGE);
   return withSteps(picture, {
     name: 'glow',
     sksl: GLOW,
     uniforms: { haze: scaled(glow, 0.35), bloom: scaled(glow, 0.85) },
-    inputs: { scattered: widelyBlurred(context, light, GLOW_SIGMA) },
+    samples: { scattered: stretched(scattered, picture.size) },
     dithers: true,
   });
 };

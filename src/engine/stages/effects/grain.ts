@@ -1,5 +1,6 @@
-import { longEdge } from '../../../domain/plane';
+import { longEdge, type Size } from '../../../domain/plane';
 import { withSteps } from '../../layer';
+import { signalStep, type Signal } from '../../signal';
 import { scaled } from '../../sliders';
 import type { Stage } from '../../stage';
 
@@ -8,9 +9,9 @@ const MOST_GRAINS = 1500;
 const SIZE_RANGE = 3;
 /** A clump is this many grains wide. */
 const CLUMP_WIDTH = 1.9;
-const FULL_AMOUNT = 0.3;
+const CLUMP_STRENGTH = 0.6;
 
-const GRAIN = `
+const PATTERN = `
   // Gradient noise, with the four corners of a cell worked out side by side.
   float $noise(float2 point) {
     float2 cell = floor(point);
@@ -25,28 +26,42 @@ const GRAIN = `
     return 2.0 * mix(columns.x, columns.y, eased.x);
   }
 
-  float4 $apply(float4 color, Place at) {
-    // Two lattices, turned so that neither lines up with the other or with the pixels.
+  // Two lattices, turned so that neither lines up with the other or with the pixels.
+  float $measure(Place at) {
     float2 point = at.pixel * $grainsPerPixel;
     float grains = $noise(float2x2(0.8, 0.6, -0.6, 0.8) * point);
     float clumps = $noise(float2x2(0.28, 0.96, -0.96, 0.28) * point / ${CLUMP_WIDTH});
+    return dot($strengths, float2(grains, clumps));
+  }
+`;
+
+const GRAIN = `
+  float4 $apply(float4 color, Place at) {
     float tone = luma(color.rgb);
     float midtones = 0.12 + 3.52 * tone * (1.0 - tone);
-    float grain = midtones * dot($amounts, float2(grains, clumps));
-    return float4(saturate(color.rgb + grain), color.a);
+    return float4(saturate(color.rgb + $amount * midtones * grainPattern), color.a);
   }
 `;
 
 /** What is left of noise when a pixel averages this many of its cells across. */
 const visibility = (cellsPerPixel: number): number => 1 / (1 + 0.9 * cellsPerPixel ** 2);
 
-export const grainStage: Stage = (picture, { recipe, isTouched }) => {
-  const { grain, grainSize } = recipe.effects;
-  if (grain === 0 && !isTouched('effects.grain')) return picture;
-  const grainsPerPixel = MOST_GRAINS / SIZE_RANGE ** scaled(grainSize, 1) / longEdge(picture.size);
-  const amounts = [
-    scaled(grain, FULL_AMOUNT) * visibility(grainsPerPixel),
-    scaled(grain, FULL_AMOUNT * 0.6) * visibility(grainsPerPixel / CLUMP_WIDTH),
+function patternOf(grainSize: number, size: Size): Signal {
+  const grainsPerPixel = MOST_GRAINS / SIZE_RANGE ** scaled(grainSize, 1) / longEdge(size);
+  const strengths = [
+    visibility(grainsPerPixel),
+    CLUMP_STRENGTH * visibility(grainsPerPixel / CLUMP_WIDTH),
   ];
-  return withSteps(picture, { name: 'grain', sksl: GRAIN, uniforms: { grainsPerPixel, amounts } });
+  return { name: 'grainPattern', range: 1, sksl: PATTERN, uniforms: { grainsPerPixel, strengths } };
+}
+
+export const grainStage: Stage = (picture, context) => {
+  const { grain, grainSize } = context.recipe.effects;
+  if (grain === 0 && !context.isTouched('effects.grain')) return picture;
+  const isHeld = context.isDragging && !context.isTouched('effects.grainSize');
+  return withSteps(picture, signalStep(context, patternOf(grainSize, picture.size), isHeld), {
+    name: 'grain',
+    sksl: GRAIN,
+    uniforms: { amount: scaled(grain, 0.3) },
+  });
 };
