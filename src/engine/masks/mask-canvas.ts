@@ -1,14 +1,19 @@
-import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import type { Brush } from '../../domain/brush';
+import type { Pixels } from '../../domain/pixels';
 import type { Rect } from '../../domain/plane';
-import { around, bitmapOf, passOf, type Bitmap, type Generated, type Step } from '../layer';
+import { around, bitmapOf, passOf, whole, type Bitmap, type Generated, type Step } from '../layer';
 import { serialOf } from '../layer-cache';
-import { imageFromPixels } from '../raster';
+import { blankPixels, CHANNELS, imageFromPixels, pastePixels } from '../raster';
 import { allOf } from '../regions';
 import type { Renderer } from '../renderer';
 import type { Scene } from '../scene';
-import { BlendMode, FilterMode, MipmapMode, type SkiaApi } from '../skia';
+import { AlphaType, type SkiaApi } from '../skia';
 import { brushStep, type Dash } from './brush-step';
+
+const COPY = `
+  float4 $apply(float4 color, Place at) { return float4(0.0, 0.0, 0.0, $mask.eval(at.frame).a); }
+`;
 
 const INVERT = `
   float4 $apply(float4 color, Place at) {
@@ -16,10 +21,21 @@ const INVERT = `
   }
 `;
 
+function cutOut({ width, data }: Pixels, region: Rect): Pixels {
+  const part = blankPixels(region);
+  const rowBytes = region.width * CHANNELS;
+  for (let row = 0; row < region.height; row++) {
+    const start = ((region.y + row) * width + region.x) * CHANNELS;
+    part.data.set(data.subarray(start, start + rowBytes), row * rowBytes);
+  }
+  return part;
+}
+
 /** A copy of a scene's mask that can be painted on, at the size of the photo's preview copy. */
 export class MaskCanvas {
   private readonly photo: Bitmap;
-  private readonly surface: SkSurface;
+  /** Black, so they are the same premultiplied or not. */
+  private readonly pixels: Pixels;
   private snapshot: SkImage | null = null;
 
   constructor(
@@ -28,16 +44,14 @@ export class MaskCanvas {
     { source, mask }: Pick<Scene, 'source' | 'mask'>,
   ) {
     this.photo = bitmapOf(source.preview);
-    const surface = skia.Surface.Make(this.photo.size.width, this.photo.size.height);
-    if (!surface) throw new Error('No memory for the mask');
-    this.surface = surface;
-    if (mask) this.paste(mask, allOf(this.photo.size));
-    else surface.getCanvas().clear(skia.Color('transparent'));
+    const { size } = this.photo;
+    const copy = mask && { name: 'copyMask', sksl: COPY, inputs: { mask: whole(bitmapOf(mask)) } };
+    this.pixels = copy ? renderer.paint(passOf(size, copy)) : blankPixels(size);
   }
 
   /** Lent until the next change. */
   get image(): SkImage {
-    this.snapshot ??= this.surface.makeImageSnapshot();
+    this.snapshot ??= imageFromPixels(this.skia, this.pixels, AlphaType.Premul);
     return this.snapshot;
   }
 
@@ -53,7 +67,6 @@ export class MaskCanvas {
 
   dispose(): void {
     this.snapshot?.dispose();
-    this.surface.dispose();
   }
 
   private apply(step: Step, region: Rect): void {
@@ -63,22 +76,11 @@ export class MaskCanvas {
       size,
       name: 'maskCanvas',
       key: serialOf(step),
-      generate: (_, part) => this.surface.makeImageSnapshot(part),
+      generate: (skia, part) => imageFromPixels(skia, cutOut(this.pixels, part), AlphaType.Premul),
     };
     const pass = passOf(size, { ...step, inputs: { ...step.inputs, mask: around(before, 0) } });
-    const patch = imageFromPixels(this.skia, this.renderer.paint(pass, region));
-    this.paste(patch, region);
-    patch.dispose();
-  }
-
-  private paste(image: SkImage, region: Rect): void {
+    pastePixels(this.pixels, this.renderer.paint(pass, region), region);
     this.snapshot?.dispose();
     this.snapshot = null;
-    const [paint, whole] = [this.skia.Paint(), allOf(bitmapOf(image).size)];
-    paint.setBlendMode(BlendMode.Src);
-    this.surface
-      .getCanvas()
-      .drawImageRectOptions(image, whole, region, FilterMode.Linear, MipmapMode.None, paint);
-    paint.dispose();
   }
 }

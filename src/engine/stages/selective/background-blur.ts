@@ -1,12 +1,13 @@
-import { smoothstep } from '../../../domain/numbers';
+import { clamp, smoothstep } from '../../../domain/numbers';
 import { around, passOf, whole, withSteps, type Step } from '../../layer';
 import { maskedStep, type MaskedContext } from './masked-step';
 
 /** The radius of the blur at 100, in long edges. */
 const WIDEST = 0.024;
-/** The blur runs on the largest of these proxies where its samples leave no gaps. */
-const PROXY_EDGES = [768, 512, 320];
-const MOST_RADIUS_PIXELS = 8;
+/** A wider blur takes more samples, and can do with a smaller proxy. Each of these costs alike. */
+const COARSEST = { edge: 320, mostRadius: 8 };
+const PROXIES = [{ edge: 640, mostRadius: 3.5 }, { edge: 448, mostRadius: 5.5 }, COARSEST];
+const SAMPLES = { least: 8, most: 72, perSquareRadius: 1.2 };
 /** In proxy pixels: how far from the subject its color may have bled, through a mask's error. */
 const SUBJECT_MARGIN = 1.5;
 
@@ -23,15 +24,15 @@ const CUT_OUT = `
 
 /** A lens spreads each point evenly over a disc, and bright points outshine those around them. */
 const DISC = `
-  const int $samples = 72;
   const float2x2 $goldenTurn = float2x2(-0.737369, 0.675490, -0.675490, -0.737369);
 
   float4 $apply(float4 color, Place at) {
     float4 light = float4(0.0);
     float2 direction = float2(1.0, 0.0);
-    for (int i = 0; i < $samples; i++) {
+    for (int i = 0; i < ${SAMPLES.most}; i++) {
+      if (float(i) >= $samples) break;
       direction *= $goldenTurn;
-      float reach = $radius * sqrt((float(i) + 0.5) / float($samples));
+      float reach = $radius * sqrt((float(i) + 0.5) / $samples);
       float4 point = unpremultiplied($background.eval(at.pixel + direction * reach));
       float glare = 1.0 + 4.0 * smoothstep(0.75, 1.0, brightest(point.rgb));
       light += float4(point.rgb * point.rgb, 1.0) * point.a * glare;
@@ -50,15 +51,21 @@ const BLEND = `
 
 export function backgroundBlurStep(context: MaskedContext): Step {
   const width = (WIDEST * context.recipe.selective.bgBlur) / 100;
-  const edge = Math.max(...PROXY_EDGES.filter((pixels) => width * pixels <= MOST_RADIUS_PIXELS));
+  const { edge, mostRadius } =
+    PROXIES.find((each) => width * each.edge <= each.mostRadius) ?? COARSEST;
   const [proxy, radius] = [context.proxy(edge), width * edge];
   const margin = [SUBJECT_MARGIN / proxy.size.width, SUBJECT_MARGIN / proxy.size.height];
   const cutOut = maskedStep(context, { name: 'cutOut', sksl: CUT_OUT, uniforms: { margin } });
   const blurred = passOf(proxy.size, {
     name: 'disc',
     sksl: DISC,
-    uniforms: { radius },
-    inputs: { background: around(withSteps(proxy, cutOut), MOST_RADIUS_PIXELS) },
+    uniforms: {
+      radius,
+      samples: Math.round(
+        clamp(SAMPLES.perSquareRadius * radius ** 2, SAMPLES.least, SAMPLES.most),
+      ),
+    },
+    inputs: { background: around(withSteps(proxy, cutOut), mostRadius) },
   });
   return maskedStep(context, {
     name: 'backgroundBlur',
