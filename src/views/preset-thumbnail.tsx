@@ -18,14 +18,21 @@ interface RecipeThumbnailProps {
   readonly recipe: Recipe;
   /** In points. */
   readonly size: Size;
+  /** For what is too fine to see in the whole picture, such as dust. */
+  readonly zoom?: number;
 }
 
 /** A photo under a recipe. The last picture stays up until the next is ready. */
-export function RecipeThumbnail({ photo, recipe, size }: RecipeThumbnailProps): ReactElement {
+export function RecipeThumbnail({
+  photo,
+  recipe,
+  size,
+  zoom = 1,
+}: RecipeThumbnailProps): ReactElement {
   const styles = useStyles();
   const { thumbnails } = useApp().editing;
   const [uri, setUri] = useState<string | null>();
-  const order = { photo, recipe, size: scaleSize(size, PixelRatio.get()) };
+  const order = { photo, recipe, zoom, size: scaleSize(size, PixelRatio.get()) };
   const key = keyOfOrder(order);
   const request = useEffectEvent(() => thumbnails.request(order, setUri));
   useEffect(() => request(), [key]);

@@ -18,6 +18,8 @@ export interface ThumbnailOrder {
   readonly recipe: Recipe;
   /** In pixels. The picture fills it, and loses its sides or its ends. */
   readonly size: Size;
+  /** Above 1, only the middle of the picture shows, enlarged. */
+  readonly zoom: number;
 }
 
 interface Job extends ThumbnailOrder {
@@ -26,11 +28,14 @@ interface Job extends ThumbnailOrder {
 }
 
 /** Equal for orders that give the same pixels, by whichever preset they came about. */
-export const keyOfOrder = ({ photo, recipe, size }: ThumbnailOrder): string =>
-  JSON.stringify([keyOfPhoto(photo), size, { ...recipe, presetId: null, applied: null }]);
+export const keyOfOrder = ({ photo, recipe, size, zoom }: ThumbnailOrder): string =>
+  JSON.stringify([keyOfPhoto(photo), size, zoom, { ...recipe, presetId: null, applied: null }]);
 
-function viewCovering(box: Size, picture: Size): View {
-  const size = scaleSize(picture, Math.max(box.width / picture.width, box.height / picture.height));
+function viewCovering(box: Size, picture: Size, zoom: number): View {
+  const size = scaleSize(
+    picture,
+    zoom * Math.max(box.width / picture.width, box.height / picture.height),
+  );
   const [x, y] = [(size.width - box.width) / 2, (size.height - box.height) / 2].map(Math.floor);
   return { size, region: { x, y, ...box } };
 }
@@ -86,12 +91,12 @@ export class ThumbnailQueue {
     if (this.kept.size > MOST_KEPT) this.kept.delete(oldest);
   }
 
-  private async render({ photo, recipe, size }: ThumbnailOrder): Promise<string> {
+  private async render({ photo, recipe, size, zoom }: ThumbnailOrder): Promise<string> {
     const { services, scenes, renderer } = this.core;
     const lease = await openPhoto(scenes, photo);
     try {
       const scene = await lease.scene(recipe);
-      const pixels = renderer.render(scene, viewCovering(size, renderer.outputSize(scene)));
+      const pixels = renderer.render(scene, viewCovering(size, renderer.outputSize(scene), zoom));
       const encoding: Encoding = isSeeThrough(scene.source, recipe) ? { format: 'png' } : OPAQUE;
       return await dataUriOf(services, pixels, encoding);
     } finally {
