@@ -22,15 +22,14 @@ export const EditThumbnail = observer(function EditThumbnail({
   const styles = useStyles();
   const { library } = useApp();
   const { id, revision } = edit;
+  const fault = library.availability.faultOf(id);
   const uri = library.thumbnails.uriOf(edit);
   const [mendedUri, setMendedUri] = useState<string | null>(null);
 
-  useEffect(() => {
-    if (paused) return undefined;
-    const showing = new AbortController();
-    void library.thumbnails.refresh(id, showing.signal);
-    return () => showing.abort();
-  }, [library, id, revision, paused]);
+  useEffect(
+    () => (paused ? undefined : library.thumbnails.watch(id)),
+    [library, id, revision, fault, paused],
+  );
 
   const isMended = mendedUri === uri;
   const mend = (): void => {

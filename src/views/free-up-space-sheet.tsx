@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { counted } from '../domain/counted';
+import { countOf } from '../domain/count-of';
 import { formatFileSize } from '../domain/file-size';
-import { bytesOf, type StorageUse } from '../state/library/storage-use';
-import type { StoredFile } from '../storage/file-store';
+import { bytesOf, type FileSet, type StorageUse } from '../state/library/storage-use';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { ModalSheet } from '../ui/sheet';
@@ -10,12 +9,12 @@ import { Text } from '../ui/text';
 
 interface Props {
   readonly use: StorageUse;
-  readonly onRemove: (copies: readonly StoredFile[]) => unknown;
+  readonly onRemove: (copies: FileSet) => unknown;
   readonly onClose: () => void;
 }
 
-const photosIn = (copies: readonly StoredFile[]): string =>
-  counted(new Set(copies.map(({ name }) => name)).size, 'photo');
+const photosIn = (copies: FileSet): string =>
+  countOf(new Set(copies.map(({ name }) => name)).size, 'photo');
 
 export function FreeUpSpaceSheet({ use, onRemove, onClose }: Props): ReactElement {
   const { spareCopies, soleCopies } = use;

@@ -9,9 +9,9 @@ import {
   bytesOf,
   freeUpSpace,
   measureStorage,
+  type FileSet,
   type StorageUse,
 } from '../state/library/storage-use';
-import type { StoredFile } from '../storage/file-store';
 import { ListRow } from '../ui/list-row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
@@ -32,7 +32,7 @@ export const StorageSection = observer(function StorageSection(): ReactElement {
   }, [app]);
   useEffect(measure, [measure]);
 
-  const remove = async (files: readonly StoredFile[]): Promise<void> => {
+  const remove = async (files: FileSet): Promise<void> => {
     setAsking(false);
     await freeUpSpace(app, files).then(
       () => notices.show({ message: `Freed ${formatFileSize(bytesOf(files))}` }),

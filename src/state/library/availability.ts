@@ -41,12 +41,19 @@ export class Availability {
   }
 
   /** Cheap enough for every tile of a grid: it reads no recipe and fetches no photo. */
-  async check(edit: EditSummary): Promise<void> {
-    if (this.faults.get(edit.id) === 'damaged') return;
-    if (await this.isOriginalMissing(edit)) return this.note(edit.id, 'originalMissing');
-    const mayBeFetched = edit.assetId !== null && this.faults.get(edit.id) !== 'copyLost';
+  async check(id: string): Promise<void> {
+    const edit = this.edits.find(id);
+    if (!edit || this.faultOf(id) === 'damaged') return;
+    if (await this.isOriginalMissing(edit)) return this.note(id, 'originalMissing');
+    const mayBeFetched = edit.assetId !== null && this.faultOf(id) !== 'copyLost';
     const isAtHand = mayBeFetched || (await this.core.storage.files.has('photo', edit.photo.hash));
-    this.note(edit.id, isAtHand ? undefined : 'copyLost');
+    this.note(id, isAtHand ? undefined : 'copyLost');
+  }
+
+  /** Drops the edits that can only be deleted. */
+  async withOriginals(ids: readonly string[]): Promise<string[]> {
+    await Promise.all(ids.map((id) => this.check(id)));
+    return ids.filter((id) => this.faultOf(id) !== 'originalMissing');
   }
 
   /** Limited access hides photos too, and another install's id may never have been known here. */

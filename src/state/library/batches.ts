@@ -1,92 +1,113 @@
 import { makeObservable, observable, runInAction } from 'mobx';
 import { takeBack, type BatchStep } from '../../domain/batch';
-import { counted } from '../../domain/counted';
-import type { Edit, EditSummary } from '../../domain/edit';
+import type { BatchAction } from '../../domain/batch-actions';
+import { countOf } from '../../domain/count-of';
+import type { EditSummary } from '../../domain/edit';
 import { EditUnavailable } from '../../domain/edit-fault';
-import type { Recipe } from '../../domain/recipe/recipe';
+import { Refusal } from '../../domain/refusal';
 import type { Database } from '../../ports/database';
 import { clearBatch, readBatchSteps, replaceBatch } from '../../storage/edits/batch-rows';
 import { readEdit, setDeletedAt, writeRecipe } from '../../storage/edits/edit-rows';
 import type { Core } from '../core';
 import type { Autosave } from './autosave';
+import type { Availability } from './availability';
 import type { Edits } from './edits';
 
-export interface BatchAction {
-  /** Says what was done, given words such as "12 photos". */
-  readonly describe: (photos: string) => string;
-  readonly change: (edit: Edit) => Recipe;
+const shareOf = (done: number, total: number): string =>
+  `${done < total ? `${done} of ` : ''}${countOf(total, 'photo')}`;
+
+async function undoStep(database: Database, step: BatchStep, now: number): Promise<EditSummary[]> {
+  const { id, change } = step;
+  if (!change) return setDeletedAt(database, [id], null);
+  const edit = await readEdit(database, id);
+  if (edit instanceof EditUnavailable) return [];
+  return writeRecipe(database, id, takeBack(change, edit.recipe), now);
 }
 
 /** Changes to many edits at once. Each is one transaction, stored with what its Undo needs. */
 export class Batches {
+  isWorking = false;
+
   constructor(
     private readonly core: Core,
     private readonly edits: Edits,
     private readonly autosave: Autosave,
+    private readonly availability: Availability,
     /** What the last batch did, while it can be undone. */
     public last: string | null,
   ) {
-    makeObservable(this, { last: observable });
+    makeObservable(this, { isWorking: observable, last: observable });
   }
 
-  async apply(ids: readonly string[], action: BatchAction): Promise<void> {
-    await this.autosave.flush();
-    const now = this.core.services.clock.now();
-    const steps: BatchStep[] = [];
-    const label = (): string => action.describe(counted(steps.length, 'photo'));
-    await this.edits.store(async (database) => {
-      const changed: EditSummary[] = [];
-      for (const id of ids) {
-        const edit = await readEdit(database, id);
-        if (edit instanceof EditUnavailable) continue;
-        const after = action.change(edit);
-        steps.push({ id, change: { before: edit.recipe, after } });
-        changed.push(...(await writeRecipe(database, id, after, now)));
-      }
-      await replaceBatch(database, label(), steps, now);
-      return changed;
+  /** Leaves out an edit that is damaged, or whose original is missing. */
+  apply(ids: readonly string[], action: BatchAction): Promise<void> {
+    return this.work(async (now) => {
+      await this.autosave.flush();
+      const allowed = await this.availability.withOriginals(ids);
+      const steps: BatchStep[] = [];
+      const label = (): string => action.describe(shareOf(steps.length, ids.length));
+      await this.edits.store(async (database) => {
+        const changed: EditSummary[] = [];
+        for (const id of allowed) {
+          const edit = await readEdit(database, id);
+          if (edit instanceof EditUnavailable) continue;
+          const after = action.change(edit);
+          steps.push({ id, change: { before: edit.recipe, after } });
+          changed.push(...(await writeRecipe(database, id, after, now)));
+        }
+        if (steps.length === 0) {
+          throw new Refusal('Nothing was changed', 'Open a selected edit to see what is wrong.');
+        }
+        await replaceBatch(database, label(), steps, now);
+        return changed;
+      });
+      return label();
     });
-    this.setLast(label());
   }
 
-  async delete(ids: readonly string[]): Promise<void> {
-    const now = this.core.services.clock.now();
-    const label = `Deleted ${counted(ids.length, 'edit')}`;
-    const steps = ids.map((id) => ({ id, change: null }));
-    await this.edits.remove(async (database) => {
-      await replaceBatch(database, label, steps, now);
-      return setDeletedAt(database, ids, now);
+  delete(ids: readonly string[]): Promise<void> {
+    return this.work(async (now) => {
+      const label = `Deleted ${countOf(ids.length, 'edit')}`;
+      const steps = ids.map((id) => ({ id, change: null }));
+      await this.edits.remove(async (database) => {
+        await replaceBatch(database, label, steps, now);
+        return setDeletedAt(database, ids, now);
+      });
+      return label;
     });
-    this.setLast(label);
   }
 
-  async undo(): Promise<void> {
-    await this.autosave.flush();
-    await this.edits.store(async (database) => {
-      const restored: EditSummary[] = [];
-      for (const step of await readBatchSteps(database)) {
-        restored.push(...(await this.undoStep(database, step)));
-      }
-      await clearBatch(database);
-      return restored;
+  undo(): Promise<void> {
+    return this.work(async (now) => {
+      await this.autosave.flush();
+      await this.edits.store(async (database) => {
+        const restored: EditSummary[] = [];
+        for (const step of await readBatchSteps(database)) {
+          restored.push(...(await undoStep(database, step, now)));
+        }
+        await clearBatch(database);
+        return restored;
+      });
+      return null;
     });
-    this.setLast(null);
   }
 
   /** Gives up the Undo. */
-  async dismiss(): Promise<void> {
-    await this.core.storage.transaction(clearBatch);
-    this.setLast(null);
+  dismiss(): Promise<void> {
+    return this.work(async () => {
+      await this.core.storage.transaction(clearBatch);
+      return null;
+    });
   }
 
-  private async undoStep(database: Database, { id, change }: BatchStep): Promise<EditSummary[]> {
-    if (!change) return setDeletedAt(database, [id], null);
-    const edit = await readEdit(database, id);
-    if (edit instanceof EditUnavailable) return [];
-    return writeRecipe(database, id, takeBack(change, edit.recipe), this.core.services.clock.now());
-  }
-
-  private setLast(label: string | null): void {
-    runInAction(() => (this.last = label));
+  /** `job` gives what can be undone after it. */
+  private async work(job: (now: number) => Promise<string | null>): Promise<void> {
+    runInAction(() => (this.isWorking = true));
+    try {
+      const last = await job(this.core.services.clock.now());
+      runInAction(() => (this.last = last));
+    } finally {
+      runInAction(() => (this.isWorking = false));
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { counted } from '../../domain/counted';
+import { countOf } from '../../domain/count-of';
 import type { Edit, EditSummary } from '../../domain/edit';
 import { editFaults } from '../../domain/edit-fault';
 import { neutralRecipe, type Recipe } from '../../domain/recipe/recipe';
@@ -36,7 +36,13 @@ export class Library {
     this.picker = new PhotoPicker(core, stored.access);
     this.availability = new Availability(core, this.edits, this.copies);
     this.thumbnails = new Thumbnails(core, this.edits, this.availability);
-    this.batches = new Batches(core, this.edits, this.autosave, stored.lastBatch);
+    this.batches = new Batches(
+      core,
+      this.edits,
+      this.autosave,
+      this.availability,
+      stored.lastBatch,
+    );
   }
 
   get all(): readonly EditSummary[] {
@@ -111,10 +117,10 @@ export class Library {
     const hashes = await this.picker.workThrough(photos, (picked) => this.copies.relink(picked));
     if (hashes.length === 0) return;
     const found = this.all.filter(({ photo }) => hashes.includes(photo.hash));
-    for (const edit of found) await this.availability.check(edit);
+    for (const { id } of found) await this.availability.check(id);
     this.core.notices.show(
       found.length > 0
-        ? { message: `Found the photos of ${counted(found.length, 'edit')}` }
+        ? { message: `Found the photos of ${countOf(found.length, 'edit')}` }
         : {
             message: 'No edit uses those photos',
             detail: 'Pick the originals, not exported copies.',
@@ -133,9 +139,7 @@ export class Library {
     const { services, notices } = this.core;
     await this.edits.remove((database) => setDeletedAt(database, ids, services.clock.now()));
     const undo = (): Promise<void> =>
-      this.edits
-        .store((database) => setDeletedAt(database, ids, null))
-        .catch((error: unknown) => notices.fail(error, 'Couldn’t undo'));
+      this.edits.store((database) => setDeletedAt(database, ids, null));
     notices.show({ message: 'Edit deleted', action: { label: 'Undo', run: undo } });
   }
 

@@ -1,5 +1,5 @@
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
-import { counted } from '../../domain/counted';
+import { countOf } from '../../domain/count-of';
 import { DiskFull, problemOf, Refusal } from '../../domain/refusal';
 import { checkpoint } from '../../domain/work';
 import type { PhotoAccess, PickedPhoto } from '../../ports/photo-library';
@@ -24,7 +24,7 @@ function refusalFor(failures: readonly Failure[]): Refusal {
     .map(({ name, error }) => `${name}: ${problemOf(error, 'Couldn’t be opened').message}`);
   const unnamed = failures.length - lines.length;
   if (unnamed > 0) lines.push(`and ${unnamed} more`);
-  return new Refusal(`${counted(failures.length, 'photo')} left out`, lines.join('\n'));
+  return new Refusal(`${countOf(failures.length, 'photo')} left out`, lines.join('\n'));
 }
 
 /** The system's picker, the access that it needs, and the work through what it gives. */

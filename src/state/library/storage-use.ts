@@ -5,17 +5,18 @@ import type { Core } from '../core';
 /** Each is named after its photo, and comes back with it. */
 const COPY_KINDS: readonly FileKind[] = ['photo', 'preview', 'converted'];
 
+export type FileSet = readonly StoredFile[];
+
 export interface StorageUse {
   /** Copies that the library can give again, or that no edit uses. */
-  readonly spareCopies: readonly StoredFile[];
+  readonly spareCopies: FileSet;
   /** Copies that only "Find photos" would bring back. */
-  readonly soleCopies: readonly StoredFile[];
+  readonly soleCopies: FileSet;
   /** Thumbnails, LUTs and masks. */
-  readonly others: readonly StoredFile[];
+  readonly others: FileSet;
 }
 
-export const bytesOf = (files: readonly StoredFile[]): number =>
-  files.reduce((sum, file) => sum + file.size, 0);
+export const bytesOf = (files: FileSet): number => files.reduce((sum, file) => sum + file.size, 0);
 
 /** The photos of these edits that the library cannot give again. */
 async function unfetchableHashes(core: Core, edits: readonly EditSummary[]): Promise<Set<string>> {
@@ -42,6 +43,6 @@ export async function measureStorage(
   };
 }
 
-export async function freeUpSpace({ storage }: Core, copies: readonly StoredFile[]): Promise<void> {
+export async function freeUpSpace({ storage }: Core, copies: FileSet): Promise<void> {
   for (const { kind, name } of copies) await storage.files.remove(kind, name);
 }

@@ -3,6 +3,7 @@ import type { Edit, EditSummary } from '../../domain/edit';
 import { EditUnavailable } from '../../domain/edit-fault';
 import { shrinkTo } from '../../domain/plane';
 import { problemOf, type Problem } from '../../domain/refusal';
+import { isSeeThrough } from '../../domain/see-through';
 import { SerialQueue } from '../../domain/serial-queue';
 import { checkpoint } from '../../domain/work';
 import { encodePixels } from '../../imaging/encode';
@@ -36,10 +37,27 @@ export class Thumbnails {
     return this.problems.get(id);
   }
 
-  /** Makes the thumbnail if it is missing or out of date. Abort once the edit scrolls away. */
-  refresh(id: string, signal?: AbortSignal): Promise<void> {
+  /**
+   * Keeps an edit's thumbnail and fault true while it shows: the user may delete its original in
+   * another app. Returns the function to call once it no longer shows.
+   */
+  watch(id: string): () => void {
+    let isShowing = true;
+    const refresh = (): void => void this.refresh(id, () => isShowing);
+    const stopListening = this.core.services.device.on('foreground', refresh);
+    refresh();
+    return () => {
+      isShowing = false;
+      stopListening();
+    };
+  }
+
+  /** Makes the thumbnail if it is missing or out of date, and still wanted when its turn comes. */
+  refresh(id: string, isWanted = (): boolean => true): Promise<void> {
     return this.inTurn(id, async () => {
-      if (!signal?.aborted && !(await this.isCurrent(id))) await this.make(id);
+      if (!isWanted()) return;
+      if (await this.isCurrent(id)) await this.availability.check(id);
+      else await this.make(id);
     });
   }
 
@@ -74,8 +92,7 @@ export class Thumbnails {
     const pixels = await scenes.use(photo, recipe, (scene) =>
       renderer.render(scene, { size: shrinkTo(renderer.outputSize(scene), EDGE) }),
     );
-    const encoding: Encoding =
-      photo.hasAlpha || recipe.selective.bgRemoved ? { format: 'png' } : OPAQUE;
+    const encoding: Encoding = isSeeThrough(photo, recipe) ? { format: 'png' } : OPAQUE;
     const bytes = await encodePixels(services, pixels, encoding);
     // Given a file with no extension, iOS's image loader looks for one that ends in ".png".
     const name = `${await services.identity.hash(bytes)}.${encoding.format}`;
