@@ -9,6 +9,7 @@ import { tagJpeg } from '../formats/photo/jpeg';
 import { tagPng } from '../formats/photo/png';
 import { encodePixels } from './encode';
 import type { ImagingHost } from './host';
+import { renderInForeground } from './in-foreground';
 import { flatten } from './transparency';
 
 /** How far along the whole job is when each step ends. */
@@ -22,17 +23,20 @@ export interface ExportSubject {
 }
 
 async function render(
-  { services, renderer }: ImagingHost,
+  host: ImagingHost,
   scene: Scene,
   { format, edge }: ExportOptions,
   work: Work,
 ): Promise<{ pixels: Pixels; isOpaque: boolean }> {
+  const { services, renderer } = host;
   const isCutOut = removesBackground(scene.recipe);
   if (isCutOut && format !== 'png') {
     throw new Refusal('A removed background needs PNG', 'A JPEG cannot hold transparency.');
   }
   const size = exportSize(renderer.outputSize(scene), edge, services.limits);
-  const pixels = await renderer.renderInTiles(scene, size, partOf(work, 0, RENDERED));
+  const pixels = await renderInForeground(host, partOf(work, 0, RENDERED), (attempt) =>
+    renderer.renderInTiles(scene, size, attempt),
+  );
   if (format === 'png') return { pixels, isOpaque: !isCutOut && !scene.source.hasAlpha };
   if (scene.source.hasAlpha) await flatten(pixels, partOf(work, RENDERED, FLATTENED));
   return { pixels, isOpaque: true };

@@ -1,7 +1,10 @@
 import type { Renderer } from '../engine/renderer';
+import type { Device } from '../ports/device';
 import type { Services } from '../ports/services';
 
-export type ImagingServices = Pick<Services, 'skia' | 'codecs' | 'limits'>;
+export interface ImagingServices extends Pick<Services, 'skia' | 'codecs' | 'limits'> {
+  readonly device: Pick<Device, 'on' | 'inForeground'>;
+}
 
 /** The part of the app that reading and writing photos needs. */
 export interface ImagingHost {

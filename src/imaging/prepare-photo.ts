@@ -6,6 +6,7 @@ import { convertPhoto } from './convert';
 import { decodePhoto, type DecodedPhoto } from './decode';
 import { encodePixels } from './encode';
 import type { ImagingHost } from './host';
+import { renderInForeground } from './in-foreground';
 import { hasTransparency } from './transparency';
 
 const OPAQUE_PREVIEW: Encoding = { format: 'jpeg', quality: 95 };
@@ -22,12 +23,14 @@ export interface PreparedPhoto {
 }
 
 export async function shrinkToPreview(
-  { services, renderer }: ImagingHost,
+  host: ImagingHost,
   photo: DecodedPhoto,
   work: Work,
 ): Promise<{ pixels: Pixels; hasAlpha: boolean }> {
-  const size = shrinkTo(photo.size, services.limits.previewEdge);
-  const pixels = await renderer.shrink(photo, size, work);
+  const size = shrinkTo(photo.size, host.services.limits.previewEdge);
+  const pixels = await renderInForeground(host, work, (attempt) =>
+    host.renderer.shrink(photo, size, attempt),
+  );
   return { pixels, hasAlpha: photo.hasAlphaChannel && hasTransparency(pixels) };
 }
 

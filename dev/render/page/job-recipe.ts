@@ -46,7 +46,7 @@ export function recipeOfJob(
       otherAdjust: { ...look.selective.otherAdjust, ...selective.otherAdjust },
     },
   });
-  if (recipe instanceof type.errors) throw invalidRecipe(`recipe.${recipe.issues[0].message}`);
+  if (recipe instanceof type.errors) throw invalidRecipe(`recipe.${recipe.summary}`);
   const hasOwnFrame = 'w' in crop || 'h' in crop;
   if (hasOwnFrame) return recipe;
   return { ...recipe, crop: cropToAspect(recipe.crop, recipe.crop.aspect, size) };

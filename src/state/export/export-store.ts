@@ -33,7 +33,8 @@ export interface SavedPhoto {
 /** Saves edits to the photo library, with one photo in memory at a time. */
 export class ExportStore {
   private readonly queue = new SerialQueue();
-  private readonly uniqueStem = nameGiver([]);
+  /** Of the files saved since start-up, whose copies may be waiting to be shared. */
+  private readonly stems: string[] = [];
 
   constructor(
     private readonly core: Core,
@@ -53,8 +54,9 @@ export class ExportStore {
       if (wasMemoryLow) this.core.scenes.freeMemory();
       const options = optionsInForce(chosen, edit.recipe, wasMemoryLow, this.core.services.limits);
       const bytes = await exportPhoto(this.core, await this.subjectOf(edit), options, work);
-      const stem = this.uniqueStem(`${fileStem(stemOf(edit.name))}-edit`);
+      const stem = nameGiver(this.stems)(`${fileStem(stemOf(edit.name))}-edit`);
       const path = await this.deliver(`${stem}.${exportFormats[options.format].extension}`, bytes);
+      this.stems.push(stem);
       return { path, bytes: bytes.length, wasMemoryLow };
     });
   }

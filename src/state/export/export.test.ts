@@ -112,6 +112,23 @@ describe('one photo', () => {
     expect([...(await sharp(saved[0].bytes).raw().toBuffer()).subarray(-4)]).toEqual([0, 0, 0, 0]);
   });
 
+  test('is rendered again if the app went to the background, where the GPU draws nothing', async () => {
+    const { app, services, open, saved } = await phoneWith('a.jpg');
+    const { run, save } = await open();
+    const render = vi.spyOn(app.renderer, 'renderInTiles');
+    when(
+      () => (run.progress?.fraction ?? 0) > 0,
+      () => services.device.emit('background'),
+    );
+    const saving = save();
+    await vi.waitFor(() =>
+      expect(render.mock.settledResults).toMatchObject([{ type: 'rejected' }]),
+    );
+    services.device.emit('foreground');
+    await saving;
+    expect([render.mock.calls.length, saved.length]).toEqual([2, 1]);
+  });
+
   test('is not saved when the user leaves part-way, and the user is told', async () => {
     const { app, open, saved } = await phoneWith('a.jpg');
     const notices: Notice[] = [];
