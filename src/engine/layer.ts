@@ -50,6 +50,8 @@ export interface Step {
   readonly inputs?: Readonly<Record<string, Input>>;
   /** Inputs that are read only at the pixel itself, which is cheaper. Each is a `float4`. */
   readonly samples?: Readonly<Record<string, Input>>;
+  /** Whole pixels that the step leaves as they are, and that are drawn without it. */
+  readonly spares?: Rect;
   /** Set by a step that makes a smooth falloff, which would band in eight bits. */
   readonly dithers?: boolean;
 }

@@ -1,13 +1,14 @@
 import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 import type { Limits } from '../domain/limits';
 import type { Pixels } from '../domain/pixels';
-import { longEdge, type Rect } from '../domain/plane';
+import type { Rect } from '../domain/plane';
 import { inputsOf, type Generated, type Input, type Pass } from './layer';
 import { LayerCache, type Piece } from './layer-cache';
 import { Offscreen } from './offscreen';
+import { partsOf, type Part } from './parts';
 import { Programs } from './programs';
 import { imageFromPixels } from './raster';
-import { allOf, footprintOf, tilesOf, union, widened } from './regions';
+import { allOf, footprintOf, union, widened } from './regions';
 import { samplerOf } from './sampler';
 import { AlphaType, BlendMode, TileMode, type SkiaApi } from './skia';
 
@@ -35,7 +36,7 @@ export class Painter {
     this.withDrawing(pass, region, BlendMode.SrcOver, (draw) => draw(canvas));
   }
 
-  pixelsOf(pass: Pass, region: Rect, alphaType: AlphaType = AlphaType.Unpremul): Pixels {
+  pixelsOf(pass: Pass, region: Rect, alphaType: AlphaType = AlphaType.Premul): Pixels {
     this.cache.startRender();
     return this.capture(pass, region, alphaType);
   }
@@ -65,30 +66,23 @@ export class Painter {
     blendMode: BlendMode,
     use: (draw: (canvas: SkCanvas) => void) => Result,
   ): Result {
-    const parts = this.partsOf(pass, region).map((part) => ({ part, paint: this.skia.Paint() }));
+    const parts = partsOf(pass, region, this.limits.textureEdge).map((part) => ({
+      ...part,
+      paint: this.skia.Paint(),
+    }));
     try {
-      for (const { part, paint } of parts) {
-        paint.setAntiAlias(false);
-        paint.setBlendMode(blendMode);
-        this.load(paint, pass, part);
+      for (const part of parts) {
+        part.paint.setAntiAlias(false);
+        part.paint.setBlendMode(blendMode);
+        this.load(part.paint, part);
       }
-      return use((canvas) => parts.forEach(({ part, paint }) => canvas.drawRect(part, paint)));
+      return use((canvas) => parts.forEach((part) => canvas.drawRect(part.region, part.paint)));
     } finally {
       parts.forEach(({ paint }) => paint.dispose());
     }
   }
 
-  /** An image over the texture limit would draw blank, with no error. */
-  private partsOf(pass: Pass, region: Rect): Rect[] {
-    const fits = (input: Input): boolean =>
-      !input.reach || longEdge(footprintOf(input, region)) <= this.limits.textureEdge;
-    if (inputsOf(pass).every(fits)) return [region];
-    if (longEdge(region) <= 1) throw new Error('An effect reaches past the largest texture');
-    const quarters = tilesOf(region, Math.ceil(longEdge(region) / 2));
-    return quarters.flatMap((quarter) => this.partsOf(pass, quarter));
-  }
-
-  private load(paint: SkPaint, pass: Pass, region: Rect): void {
+  private load(paint: SkPaint, { pass, region }: Part): void {
     const inputs = inputsOf(pass);
     const samplers: SkShader[] = [];
     try {

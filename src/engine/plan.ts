@@ -81,10 +81,10 @@ function pipelineOf(scene: Scene, size: Size, proxies: (edge: number) => Pipelin
 
 /** Proxies always come from the preview copy, so an export gets the very ones that the screen did. */
 function proxiesOf(scene: Scene): (edge: number) => Pipeline {
-  const previewed = { ...scene, source: { ...scene.source, readRegion: undefined } };
   const { size } = framingOf(scene);
   const pipelines = new Map<number, Pipeline>();
   return function proxies(edge): Pipeline {
+    const previewed = { ...scene, source: { ...scene.source, readRegion: undefined } };
     const pipeline =
       pipelines.get(edge) ?? pipelineOf(previewed, scaleSize(size, edge / longEdge(size)), proxies);
     pipelines.set(edge, pipeline);

@@ -1,6 +1,8 @@
 import type { ImageInfo, SkImage } from '@shopify/react-native-skia';
 import type { Pixels } from '../domain/pixels';
-import type { Point, Size } from '../domain/plane';
+import type { Point, Rect, Size } from '../domain/plane';
+import { checkpoint, type Work } from '../domain/work';
+import { allOf, tilesOf } from './regions';
 import { AlphaType, ColorType, type SkiaApi } from './skia';
 
 export const CHANNELS = 4;
@@ -23,6 +25,14 @@ export const imageFromPixels = (
 export const imageFromHalfFloats = (skia: SkiaApi, size: Size, bytes: Uint8Array): SkImage =>
   imageOf(skia, { ...size, alphaType: AlphaType.Premul, colorType: ColorType.RGBA_F16 }, bytes);
 
+export function pixelsOfImage(image: SkImage): Pixels {
+  const size = { width: image.width(), height: image.height() };
+  const info = { ...size, alphaType: AlphaType.Unpremul, colorType: ColorType.RGBA_8888 };
+  const data = image.readPixels(0, 0, info);
+  if (!(data instanceof Uint8Array)) throw new Error('No memory to read an image');
+  return { ...size, data };
+}
+
 export const blankPixels = ({ width, height }: Size): Pixels => ({
   width,
   height,
@@ -35,4 +45,20 @@ export function pastePixels(target: Pixels, tile: Pixels, at: Point): void {
     const bytes = tile.data.subarray(row * rowBytes, (row + 1) * rowBytes);
     target.data.set(bytes, ((at.y + row) * target.width + at.x) * CHANNELS);
   }
+}
+
+/** Lets touches through between tiles, and can be cancelled there. */
+export async function pixelsInTiles(
+  size: Size,
+  edge: number,
+  work: Work,
+  pixelsOf: (tile: Rect) => Pixels,
+): Promise<Pixels> {
+  const pixels = blankPixels(size);
+  const tiles = tilesOf(allOf(size), edge);
+  for (const [index, tile] of tiles.entries()) {
+    await checkpoint(work, index / tiles.length);
+    pastePixels(pixels, pixelsOf(tile), tile);
+  }
+  return pixels;
 }

@@ -29,6 +29,25 @@ export function union(a: Rect, b: Rect): Rect {
   return { x, y, width: right - x, height: bottom - y };
 }
 
+/** Empty, but still inside `region`, where the two do not meet. */
+export function overlap(region: Rect, other: Rect): Rect {
+  const [right, bottom] = [region.x + region.width, region.y + region.height];
+  const [x, y] = [clamp(other.x, region.x, right), clamp(other.y, region.y, bottom)];
+  const width = clamp(other.x + other.width, x, right) - x;
+  return { x, y, width, height: clamp(other.y + other.height, y, bottom) - y };
+}
+
+/** Above, below, left and right of a hole that lies inside `region`. Some may be empty. */
+export function stripsAround(region: Rect, hole: Rect): Rect[] {
+  const [right, bottom] = [hole.x + hole.width, hole.y + hole.height];
+  return [
+    { ...region, height: hole.y - region.y },
+    { ...region, y: bottom, height: region.y + region.height - bottom },
+    { ...hole, x: region.x, width: hole.x - region.x },
+    { ...hole, x: right, width: region.x + region.width - right },
+  ];
+}
+
 /** Row by row. */
 export function tilesOf(region: Rect, edge: number): Rect[] {
   const tiles: Rect[] = [];

@@ -1,17 +1,17 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { identityMatrix } from '../domain/matrix';
+import { neutralRecipe } from '../domain/recipe/recipe';
 import type { Pixels, Rgb } from '../domain/pixels';
 import type { Rect, Size } from '../domain/plane';
-import { checkpoint, type Work } from '../domain/work';
+import type { Work } from '../domain/work';
 import { mapColors, type ColorLook } from './color-list';
-import { passOf, type Pass } from './layer';
+import type { Pass } from './layer';
 import { Painter, type RenderLimits } from './painter';
 import { outputSizeOf, planOf, type Layout, type Plan } from './plan';
-import { blankPixels, pastePixels } from './raster';
+import { pixelsInTiles } from './raster';
 import { allOf, tilesOf } from './regions';
 import type { Original, Scene } from './scene';
 import { AlphaType, type SkiaApi } from './skia';
-import { copyStep, croppedOriginal } from './stages/geometry';
+import { reducedImage } from './reduce';
 
 /** An export of more tiles than this repays compiling a shader with its own numbers in it. */
 const TILES_WORTH_A_SHADER = 6;
@@ -36,7 +36,7 @@ export class Renderer {
   private readonly painter: Painter;
 
   constructor(
-    skia: SkiaApi,
+    private readonly skia: SkiaApi,
     private readonly limits: RenderLimits,
   ) {
     this.painter = new Painter(skia, limits);
@@ -66,17 +66,20 @@ export class Renderer {
   /** For exports: lets touches through between tiles, and can be cancelled. */
   async renderInTiles(scene: Scene, size: Size, work: Work): Promise<Pixels> {
     const plan = planOf(scene, size);
-    const isFixed = size.width * size.height > TILES_WORTH_A_SHADER * this.limits.tileEdge ** 2;
-    return this.pixelsInTiles({ ...plan, pass: { ...plan.pass, isFixed } }, size, work);
+    const { tileEdge } = this.limits;
+    const isFixed = size.width * size.height > TILES_WORTH_A_SHADER * tileEdge ** 2;
+    const pass = { ...plan.pass, isFixed };
+    // A smaller export reads several pixels of the source for each of its own.
+    const edge = size.width < outputSizeOf(scene).width ? Math.ceil(tileEdge / 2) : tileEdge;
+    return pixelsInTiles(size, edge, work, (tile) => this.pixelsOf({ ...plan, pass }, tile));
   }
 
-  /** Makes the preview copy of a photo that has none yet. */
-  async shrink(original: Original, size: Size, work: Work): Promise<Pixels> {
-    const pass = passOf(size, copyStep(croppedOriginal(original, identityMatrix, size)));
-    return this.pixelsInTiles({ pass, margin: 0, isOpaque: false }, size, work);
+  shrink(original: Original, size: Size, work: Work): Promise<Pixels> {
+    const source = { ...original, hasAlpha: true, preview: reducedImage(this.skia, original, 64) };
+    return this.renderInTiles({ source, recipe: neutralRecipe }, size, work);
   }
 
-  /** For a picture that no recipe describes, such as a mask. */
+  /** For a picture that no recipe describes, such as a mask. The pixels are premultiplied. */
   paint(pass: Pass, region: Rect = allOf(pass.size)): Pixels {
     return this.painter.pixelsOf(pass, region);
   }
@@ -102,15 +105,5 @@ export class Renderer {
   private pixelsOf(plan: Plan, region: Rect): Pixels {
     const alphaType = plan.isOpaque ? AlphaType.Premul : AlphaType.Unpremul;
     return this.painter.pixelsOf(plan.pass, inPass(plan, region), alphaType);
-  }
-
-  private async pixelsInTiles(plan: Plan, size: Size, work: Work): Promise<Pixels> {
-    const pixels = blankPixels(size);
-    const tiles = tilesOf(allOf(size), this.limits.tileEdge);
-    for (const [index, tile] of tiles.entries()) {
-      await checkpoint(work, index / tiles.length);
-      pastePixels(pixels, this.pixelsOf(plan, tile), tile);
-    }
-    return pixels;
   }
 }

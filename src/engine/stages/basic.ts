@@ -31,7 +31,7 @@ const LIGHT = `
 
   float3 $gainFor(float3 rgb) {
     float blown = darkest(rgb);
-    for (int squared = 0; squared < ${Math.log2(BLOWN_EXPONENT)}; squared++) blown *= blown;
+    ${'blown *= blown; '.repeat(Math.log2(BLOWN_EXPONENT))}
     return mix($gain, float3($exposure), blown);
   }
 

@@ -3,6 +3,7 @@ import { chain, mapPoint, scaling, type Matrix } from '../../domain/matrix';
 import { distance, type Size } from '../../domain/plane';
 import { aligned, bitmapOf, passOf, type Input, type Layer, type Step } from '../layer';
 import { serialOf } from '../layer-cache';
+import { reducedImage, reducedSize } from '../reduce';
 import { allOf } from '../regions';
 import type { Original, Source } from '../scene';
 
@@ -82,31 +83,30 @@ function resampled(layer: Layer, matrix: Matrix, size: Size): Input {
   return aligned(passOf(size, step));
 }
 
-/** `toSource` takes 0…1 of the result to 0…1 of the layer. */
-const inPixels = (toSource: Matrix, size: Size, layer: Layer): Matrix =>
-  chain(
-    scaling(1 / size.width, 1 / size.height),
-    toSource,
-    scaling(layer.size.width, layer.size.height),
-  );
-
-export function croppedOriginal(original: Original, toSource: Matrix, size: Size): Input {
+function croppedOriginal(original: Original, toOriginal: Matrix, size: Size): Input {
+  const halvings = Math.ceil(Math.log2(densityOf(toOriginal, size) / MOST_SHRINK_DENSITY));
+  const factor = 2 ** Math.max(0, halvings);
   const layer: Layer = {
     kind: 'generated',
-    size: original.size,
+    size: reducedSize(original.size, factor),
     name: 'original',
     key: serialOf(original.readRegion),
-    generate: (_, region) => original.readRegion(region),
+    generate: (skia, region) => reducedImage(skia, original, factor, region),
   };
-  return resampled(layer, inPixels(toSource, size, layer), size);
+  return resampled(layer, chain(toOriginal, scaling(1 / factor, 1 / factor)), size);
 }
 
 /** The cropped frame at `size`: from the preview copy where that is fine enough. */
 export function croppedPhoto(source: Source, toSource: Matrix, size: Size): Input {
+  const toPixelsOf = ({ width, height }: Size): Matrix =>
+    chain(scaling(1 / size.width, 1 / size.height), toSource, scaling(width, height));
+  const isCoarse = (copy: Size): boolean =>
+    densityOf(toPixelsOf(copy), size) < LEAST_PREVIEW_DENSITY;
   const { readRegion } = source;
+  // The first test spares a source that makes its preview only when asked.
+  if (readRegion && (isCoarse(source.size) || isCoarse(bitmapOf(source.preview).size))) {
+    return croppedOriginal({ size: source.size, readRegion }, toPixelsOf(source.size), size);
+  }
   const preview = bitmapOf(source.preview);
-  const toPreview = inPixels(toSource, size, preview);
-  return readRegion && densityOf(toPreview, size) < LEAST_PREVIEW_DENSITY
-    ? croppedOriginal({ size: source.size, readRegion }, toSource, size)
-    : resampled(preview, toPreview, size);
+  return resampled(preview, toPixelsOf(preview.size), size);
 }
