@@ -1,3 +1,4 @@
+import { croppedSize } from './crop/geometry';
 import type { Size } from './plane';
 import type { Recipe } from './recipe/recipe';
 
@@ -29,6 +30,8 @@ export interface EditSummary extends Origin {
   readonly position: number;
   readonly createdAt: number;
   readonly updatedAt: number;
+  /** Width over height, as cropped. */
+  readonly shape: number;
   /** Counts the changes to the recipe. */
   readonly revision: number;
   /** The name of the thumbnail's file. */
@@ -39,4 +42,9 @@ export interface EditSummary extends Origin {
 
 export interface Edit extends EditSummary {
   readonly recipe: Recipe;
+}
+
+export function shapeOf({ photo, recipe }: Pick<Edit, 'photo' | 'recipe'>): number {
+  const { width, height } = croppedSize(recipe.crop, photo.size);
+  return width / height;
 }

@@ -1,7 +1,7 @@
 import { checkpoint } from '../domain/work';
 import type { Database, Row } from '../ports/database';
 import { editTables } from './edits/edit-tables';
-import type { StoredFile } from './file-store';
+import type { FileKind, StoredFile } from './file-store';
 import { clipboardTable } from './presets/clipboard-row';
 import { presetsTable } from './presets/preset-rows';
 import type { Storage } from './storage';
@@ -9,6 +9,8 @@ import type { SweptTable } from './swept-table';
 
 const tables: readonly SweptTable[] = [...editTables, presetsTable, clipboardTable];
 
+/** Nothing is lost with one of these. */
+const DISPOSABLE: readonly FileKind[] = ['outbox', 'thumbnail'];
 const HASHES = /[0-9a-f]{64}/g;
 /** Rows looked at between two chances for a touch to get through. */
 const ROWS_AT_A_TIME = 50;
@@ -46,10 +48,11 @@ async function leftoversOf(storage: Storage, rows: readonly TableRow[]): Promise
   const named = new Set((await mapGently(rows, hashesIn)).flat());
   const files = await storage.files.listAll();
   const unnamed = files.filter(({ name }) => !named.has(name.split('.')[0]));
-  if (unnamed.length === 0) return [];
+  const disposable = unnamed.filter(({ kind }) => DISPOSABLE.includes(kind));
+  if (disposable.length === unnamed.length) return disposable;
   // A row that cannot be read may have lost the name of a file that it needs.
   const readable = await mapGently(rows, ({ table, row }) => table.isReadable(row));
-  return readable.includes(false) ? unnamed.filter(({ kind }) => kind === 'outbox') : unnamed;
+  return readable.includes(false) ? disposable : unnamed;
 }
 
 /**

@@ -9,13 +9,9 @@ import { space } from '../../ui/theme';
 import { useSize } from '../../ui/use-size';
 import { EditMenu } from './edit-menu';
 import { EditTile } from './edit-tile';
-import { gridRowsOf, type GridRow } from './grid-rows';
+import { gridRowsOf, TILE_GAP, type GridRow } from './grid-rows';
 import { GroupHeading } from './group-heading';
 import { HomeBanners } from './home-banners';
-
-const FEWEST_COLUMNS = 3;
-/** Points. A wider window gets more columns. */
-const WIDEST_TILE = 200;
 
 interface Props {
   readonly selection: Selection;
@@ -25,9 +21,8 @@ export const EditGrid = observer(function EditGrid({ selection }: Props): ReactE
   const { groups, picker } = useApp().library;
   const [size, onLayout] = useSize();
   const [menuEdit, setMenuEdit] = useState<EditSummary | null>(null);
-  const columns = Math.max(FEWEST_COLUMNS, Math.ceil(size.width / WIDEST_TILE));
-  const tileWidth = (size.width - 2 * space.lg - (columns - 1) * space.sm) / columns;
-  const rows = useMemo(() => gridRowsOf(groups, columns), [groups, columns]);
+  const lane = size.width - 2 * space.lg;
+  const rows = useMemo(() => (lane > 0 ? gridRowsOf(groups, lane) : []), [groups, lane]);
 
   const list = useRef<FlashListRef<GridRow>>(null);
   const isAdding = picker.progress !== null;
@@ -40,15 +35,9 @@ export const EditGrid = observer(function EditGrid({ selection }: Props): ReactE
       <GroupHeading group={row.group} selection={selection} />
     ) : (
       <View style={styles.tiles}>
-        {row.edits.map((edit, column) => (
+        {row.tiles.map((tile, column) => (
           // Keyed by column, so that the list can recycle a row with its tiles.
-          <EditTile
-            key={column}
-            edit={edit}
-            width={tileWidth}
-            selection={selection}
-            onMenu={setMenuEdit}
-          />
+          <EditTile key={column} {...tile} selection={selection} onMenu={setMenuEdit} />
         ))}
       </View>
     );
@@ -77,7 +66,7 @@ const styles = StyleSheet.create({
   grid: { flex: 1 },
   tiles: {
     flexDirection: 'row',
-    gap: space.sm,
+    gap: TILE_GAP,
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
   },

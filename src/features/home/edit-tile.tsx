@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EditSummary } from '../../domain/edit';
+import type { Size } from '../../domain/plane';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';
 import { Icon } from '../../ui/icon';
@@ -16,20 +17,22 @@ import { formatDay } from './format-day';
 
 interface Props {
   readonly edit: EditSummary;
-  readonly width: number;
+  readonly size: Size;
   readonly selection: Selection;
   readonly onMenu: (edit: EditSummary) => void;
 }
 
 export const EditTile = observer(function EditTile({
   edit,
-  width,
+  size,
   selection,
   onMenu,
 }: Props): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const problem = useApp().library.problemOf(edit.id);
+  const { library } = useApp();
+  const isEditorOpening = library.picker.progress?.total === 1;
+  const problem = library.problemOf(edit.id);
   const caption = problem?.message ?? formatDay(edit.updatedAt);
   const isSelected = selection.has(edit.id);
 
@@ -46,10 +49,10 @@ export const EditTile = observer(function EditTile({
       onAccessibilityAction={() => onMenu(edit)}
       onPress={press}
       onLongPress={() => onMenu(edit)}
-      style={[styles.tile, { width }]}
+      style={[styles.tile, { width: size.width }]}
     >
-      <View style={[styles.print, { height: width }]}>
-        <EditThumbnail edit={edit} paused={!isFocused} />
+      <View style={[styles.print, size]}>
+        <EditThumbnail edit={edit} paused={!isFocused || isEditorOpening} />
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
         {selection.isActive && (
           <View style={[styles.mark, isSelected && styles.marked]}>

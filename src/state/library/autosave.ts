@@ -1,3 +1,4 @@
+import type { Edit } from '../../domain/edit';
 import type { Recipe } from '../../domain/recipe/recipe';
 import { SerialQueue } from '../../domain/serial-queue';
 import { writeRecipe } from '../../storage/edits/edit-rows';
@@ -9,7 +10,7 @@ export const RETRY_TIME = 10_000;
 
 /** Stores each change at once. One that fails is held, and tried again until it is stored. */
 export class Autosave {
-  private readonly unsaved = new Map<string, Recipe>();
+  private readonly unsaved = new Map<string, Edit>();
   private readonly turns = new SerialQueue();
   /** Set while saving fails, so that the user is told once and not at every gesture. */
   private cancelRetry: (() => void) | null = null;
@@ -22,11 +23,12 @@ export class Autosave {
   }
 
   unsavedRecipe(id: string): Recipe | undefined {
-    return this.unsaved.get(id);
+    return this.unsaved.get(id)?.recipe;
   }
 
   change(id: string, recipe: Recipe): void {
-    this.unsaved.set(id, recipe);
+    const edit = this.edits.find(id);
+    if (edit) this.unsaved.set(id, { ...edit, recipe });
     void this.save();
   }
 
@@ -34,9 +36,9 @@ export class Autosave {
   flush(): Promise<void> {
     return this.turns.run(async () => {
       const now = this.core.services.clock.now();
-      for (const [id, recipe] of [...this.unsaved]) {
-        await this.edits.store((database) => writeRecipe(database, id, recipe, now));
-        if (this.unsaved.get(id) === recipe) this.unsaved.delete(id);
+      for (const [id, edit] of [...this.unsaved]) {
+        await this.edits.store((database) => writeRecipe(database, edit, now));
+        if (this.unsaved.get(id) === edit) this.unsaved.delete(id);
       }
     });
   }

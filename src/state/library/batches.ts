@@ -21,7 +21,7 @@ async function undoStep(database: Database, step: BatchStep, now: number): Promi
   if (!change) return setDeletedAt(database, [id], null);
   const edit = await readEdit(database, id);
   if (edit instanceof EditUnavailable) return [];
-  return writeRecipe(database, id, takeBack(change, edit.recipe), now);
+  return writeRecipe(database, { ...edit, recipe: takeBack(change, edit.recipe) }, now);
 }
 
 /** Changes to many edits at once. Each is one transaction, stored with what its Undo needs. */
@@ -53,7 +53,7 @@ export class Batches {
           if (edit instanceof EditUnavailable) continue;
           const after = action.change(edit);
           steps.push({ id, change: { before: edit.recipe, after } });
-          changed.push(...(await writeRecipe(database, id, after, now)));
+          changed.push(...(await writeRecipe(database, { ...edit, recipe: after }, now)));
         }
         if (steps.length === 0) {
           throw new Refusal('Nothing was changed', 'Open a selected edit to see what is wrong.');

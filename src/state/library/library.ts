@@ -1,5 +1,5 @@
 import { countOf } from '../../domain/count-of';
-import type { Edit, EditSummary } from '../../domain/edit';
+import { shapeOf, type Edit, type EditSummary } from '../../domain/edit';
 import { editFaults } from '../../domain/edit-fault';
 import { neutralRecipe, type Recipe } from '../../domain/recipe/recipe';
 import type { Problem } from '../../domain/refusal';
@@ -143,12 +143,15 @@ export class Library {
     notices.show({ message: 'Edit deleted', action: { label: 'Undo', run: undo } });
   }
 
-  private async insert(draft: Omit<Edit, 'id' | 'createdAt' | 'updatedAt'>): Promise<string> {
+  private async insert(
+    draft: Omit<Edit, 'id' | 'shape' | 'createdAt' | 'updatedAt'>,
+  ): Promise<string> {
     const { identity, clock } = this.core.services;
     const now = clock.now();
-    const edit = { ...draft, id: identity.newId(), createdAt: now, updatedAt: now };
+    const id = identity.newId();
+    const edit = { ...draft, id, shape: shapeOf(draft), createdAt: now, updatedAt: now };
     await this.edits.store((database) => insertEdit(database, edit));
-    return edit.id;
+    return id;
   }
 
   private async withUnsaved(id: string, stored: Promise<Edit>): Promise<Edit> {

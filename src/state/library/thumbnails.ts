@@ -13,7 +13,7 @@ import type { Core } from '../core';
 import type { Availability } from './availability';
 import type { Edits } from './edits';
 
-/** Pixels on the long edge: a 3:2 photo then fills a third of a phone's width sharply. */
+/** Pixels on the long edge: a 3:2 photo then fills half of a phone's width sharply. */
 const EDGE = 600;
 const OPAQUE: Encoding = { format: 'jpeg', quality: 82 };
 
@@ -57,7 +57,7 @@ export class Thumbnails {
     return this.inTurn(id, async () => {
       if (!isWanted()) return;
       if (await this.isCurrent(id)) await this.availability.check(id);
-      else await this.make(id);
+      else await this.make(id, isWanted);
     });
   }
 
@@ -79,9 +79,10 @@ export class Thumbnails {
     return this.core.storage.files.has('thumbnail', edit.thumbnail);
   }
 
-  private async make(id: string): Promise<void> {
+  private async make(id: string, isWanted = (): boolean => true): Promise<void> {
     await checkpoint({}, 0);
     const edit = await this.availability.open(id);
+    if (!isWanted()) return;
     const name = await this.render(edit);
     await this.edits.store((database) => writeThumbnail(database, edit, name));
     runInAction(() => this.problems.delete(id));

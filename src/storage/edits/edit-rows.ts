@@ -1,6 +1,5 @@
-import type { Edit, EditSummary, Origin } from '../../domain/edit';
+import { shapeOf, type Edit, type EditSummary, type Origin } from '../../domain/edit';
 import { EditUnavailable } from '../../domain/edit-fault';
-import type { Recipe } from '../../domain/recipe/recipe';
 import type { Database, SqlValue } from '../../ports/database';
 import { columnValuesOf, editColumns, editOf, summaryOf } from './edit-schema';
 
@@ -46,18 +45,18 @@ export async function insertEdit(database: Database, edit: Edit): Promise<EditSu
 
 export async function writeRecipe(
   database: Database,
-  id: string,
-  recipe: Recipe,
+  edit: Edit,
   now: number,
 ): Promise<EditSummary[]> {
+  const { id, recipe } = edit;
   await database.run('UPDATE recipes SET recipe = ? WHERE editId = ?', [
     JSON.stringify(recipe),
     id,
   ]);
   return update(
     database,
-    'SET revision = revision + 1, updatedAt = ? WHERE id = ? AND deletedAt IS NULL',
-    [now, id],
+    'SET revision = revision + 1, updatedAt = ?, shape = ? WHERE id = ? AND deletedAt IS NULL',
+    [now, shapeOf(edit), id],
   );
 }
 

@@ -17,6 +17,7 @@ export const editsMigration: readonly string[] = [
     position INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
+    shape REAL NOT NULL,
     revision INTEGER NOT NULL,
     thumbnail TEXT,
     thumbnailRevision INTEGER,
