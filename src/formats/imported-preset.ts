@@ -33,12 +33,16 @@ export interface ImportedPreset {
   readonly report: ImportReport | null;
 }
 
-/** `file` is the file's name, or its path inside a zip. */
-export type FileResult = { readonly file: string } & (
-  | { readonly outcome: 'read'; readonly preset: ImportedPreset }
-  | { readonly outcome: 'refused'; readonly problem: Problem }
-  | { readonly outcome: 'skipped'; readonly reason: string }
-);
+interface Outcome<Name extends string> {
+  readonly outcome: Name;
+  /** The file's name, or its path inside a zip. */
+  readonly file: string;
+}
+
+export type ReadFile = Outcome<'read'> & { readonly preset: ImportedPreset };
+export type RefusedFile = Outcome<'refused'> & { readonly problem: Problem };
+export type SkippedFile = Outcome<'skipped'> & { readonly reason: string };
+export type FileResult = ReadFile | RefusedFile | SkippedFile;
 
 /** The preset's whole look, once `store` has kept its LUT and given the hash. */
 export async function lookOf(

@@ -4,7 +4,7 @@ import type { ReadableFile } from '../domain/readable-file';
 import { problemOf } from '../domain/refusal';
 import { Cancelled } from '../domain/work';
 import { stemOf } from './file-name';
-import type { FileResult, ImportedPreset } from './imported-preset';
+import type { ImportedPreset, ReadFile, RefusedFile } from './imported-preset';
 import type { PresetFormat } from './preset-format';
 import { formatNamed, presetFormats } from './preset-formats';
 import { invalidPreset } from './refusals';
@@ -49,7 +49,7 @@ async function presetIn(
 }
 
 /** Any failure but a cancel is the file's result. */
-export function refusalOf(file: string, error: unknown): FileResult {
+export function refusalOf(file: string, error: unknown): RefusedFile {
   if (error instanceof Cancelled) throw error;
   return { file, outcome: 'refused', problem: problemOf(error, 'Couldn’t read this file') };
 }
@@ -59,7 +59,7 @@ export async function readPreset(
   file: ReadableFile,
   limits: Limits,
   pack: string | null,
-): Promise<FileResult> {
+): Promise<ReadFile | RefusedFile> {
   try {
     return { file: file.name, outcome: 'read', preset: await presetIn(file, limits, pack) };
   } catch (error) {

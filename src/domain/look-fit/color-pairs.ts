@@ -12,7 +12,7 @@ export interface ColorPair {
 
 const WHITE = 255;
 const CELLS_PER_CHANNEL = 24;
-/** In levels: a pixel that differs this much from its neighbors counts half. */
+/** In levels: a pixel that differs this much from its neighbors counts a quarter. */
 const EDGE_CONTRAST = 24;
 /** A color that this many pixels show counts half. A sky gets no more say than a small flower. */
 const HALF_WEIGHT_PIXELS = 24;
@@ -27,7 +27,8 @@ function flatnessAt(data: Uint8Array, at: number, rowLength: number): number {
     const down = data[index + rowLength] - data[index - rowLength];
     contrast += across * across + down * down;
   }
-  return 1 / (1 + contrast / (EDGE_CONTRAST * EDGE_CONTRAST));
+  const edginess = 1 + contrast / (EDGE_CONTRAST * EDGE_CONTRAST);
+  return 1 / (edginess * edginess);
 }
 
 const stepOf = (level: number): number => (level * CELLS_PER_CHANNEL) >> 8;

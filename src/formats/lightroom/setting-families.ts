@@ -49,7 +49,7 @@ export const families: Readonly<Record<keyof ImportReport, readonly Family[]>> =
     ['Global grading', /^ColorGradeGlobalSat$/, IN_CURVES],
     ['Grading luminance', /^ColorGrade(Shadow|Midtone|Highlight|Global)Lum$/, IN_CURVES],
     ['Texture', /^Texture$/, 'Folded into Clarity and Sharpness'],
-    ['Dehaze', /^Dehaze$/, IN_LUT],
+    ['Dehaze', /^Dehaze$/, `${IN_LUT}, with some Clarity`],
     ['Calibration', /^(ShadowTint|(Red|Green|Blue)(Hue|Saturation))$/, IN_LUT],
     ['Lens vignetting', /^VignetteAmount$/, 'Folded into Vignette'],
   ],

@@ -7,7 +7,7 @@ import { lutFromCube, lutRecipe } from '../cube/cube-format';
 import type { ImportedLut, ImportedPreset } from '../imported-preset';
 import type { PresetFormat } from '../preset-format';
 import { invalidPreset } from '../refusals';
-import { readSharedRecipe } from './shared-recipe';
+import { firstFaultOf, readSharedRecipe } from './shared-recipe';
 
 const FORMAT = 'mypreset';
 const VERSION = 1;
@@ -64,7 +64,7 @@ function readEnvelope(json: unknown): { file: typeof envelope.infer; look: Parti
     throw invalidPreset('It was made by a newer version of this app. Update, then try again.');
   }
   const file = envelope(json);
-  if (file instanceof type.errors) throw invalidPreset(file.issues[0].message);
+  if (file instanceof type.errors) throw invalidPreset(firstFaultOf(file));
   if (Array.isArray(file.recipe)) throw invalidPreset('recipe must be an object (was an array)');
 
   const { lut: lutUse, ...sliders } = file.recipe;

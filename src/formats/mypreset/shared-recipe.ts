@@ -1,4 +1,4 @@
-import { type } from 'arktype';
+import { type, type ArkErrors } from 'arktype';
 import { clamp } from '../../domain/numbers';
 import { basicParameters, groups } from '../../domain/recipe/parameters';
 import { neutralRecipe, type PartialLook } from '../../domain/recipe/recipe';
@@ -51,9 +51,11 @@ const normalize = within({
   grading: within({ shadows: wholeTint, highlights: wholeTint }),
 });
 
+export const firstFaultOf = (errors: ArkErrors): string => errors.summary.split('\n')[0];
+
 /** The look in a file's recipe. Crop, masks and unknown fields are dropped. */
 export function readSharedRecipe(recipe: object): PartialLook {
   const look = partialLookSchema(normalize(recipe));
-  if (look instanceof type.errors) throw invalidPreset(`recipe.${look.issues[0].message}`);
+  if (look instanceof type.errors) throw invalidPreset(`recipe.${firstFaultOf(look)}`);
   return pickGroups(look, groups);
 }

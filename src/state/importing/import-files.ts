@@ -2,7 +2,12 @@ import type { CustomPreset, PresetDraft } from '../../domain/collection/custom-p
 import type { Limits } from '../../domain/limits';
 import type { ReadableFile } from '../../domain/readable-file';
 import { checkpoint, partOf, type Work } from '../../domain/work';
-import type { FileResult, ImportReport } from '../../formats/imported-preset';
+import type {
+  FileResult,
+  ImportReport,
+  RefusedFile,
+  SkippedFile,
+} from '../../formats/imported-preset';
 import { readPresets } from '../../formats/read-presets';
 import type { Collection } from '../collection/collection';
 
@@ -14,8 +19,8 @@ export interface AddedFile {
 
 export interface ImportResults {
   readonly added: readonly AddedFile[];
-  readonly refused: readonly Extract<FileResult, { outcome: 'refused' }>[];
-  readonly skipped: readonly Extract<FileResult, { outcome: 'skipped' }>[];
+  readonly refused: readonly RefusedFile[];
+  readonly skipped: readonly SkippedFile[];
 }
 
 /** Reads every file, then adds their presets in one step: a cancel or a failure adds none. */

@@ -14,8 +14,10 @@ import type { ImagingHost } from '../../imaging/host';
 import { withOpenPhoto } from '../../imaging/open-source';
 
 /** Long edges, in pixels: of the copy that the screen shows, and of the one that is measured. */
-const COPY_EDGE = 768;
-const MEASURED_EDGE = 384;
+const COPY_EDGE = 1024;
+const MEASURED_EDGE = 512;
+/** A small JPEG from a messenger or a web page holds color at only this share of its size. */
+const JPEG_COLOR_DETAIL = 1 / 3;
 /** Resizing rounds a photo's shape by less than this; a crop changes it by more. */
 const SHAPE_TOLERANCE = 0.02;
 
@@ -73,7 +75,8 @@ export async function learnPreset(
   if (Math.abs(shapeChange) > SHAPE_TOLERANCE) {
     throw differentPictures('Their shapes differ. Use an edit that is not cropped or turned.');
   }
-  const size = shrinkTo(before, Math.min(MEASURED_EDGE, longEdge(after)));
+  const wasShrunk = longEdge(after) < longEdge(before);
+  const size = shrinkTo(before, wasShrunk ? longEdge(after) * JPEG_COLOR_DETAIL : MEASURED_EDGE);
   const photos = { before: redraw(host, before, size), after: redraw(host, after, size) };
   const { grid, deltaE } = await fitLook(photos, work);
   return {

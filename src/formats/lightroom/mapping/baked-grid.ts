@@ -3,7 +3,6 @@ import { mix, smoothstep } from '../../../domain/numbers';
 import type { Rgb } from '../../../domain/pixels';
 import { luminanceOf, mapRgb } from '../../../domain/srgb';
 import { amountAt, type Settings } from '../settings';
-import { response } from './response';
 import { fromWorkingSpace, toWorkingSpace } from './working-space';
 
 /** Both effects are smooth, so a coarse grid holds them, and a pack's LUTs stay small. */
@@ -14,6 +13,16 @@ const PRIMARY_HUE_REACH = 0.28;
 const PRIMARY_SATURATION_REACH = 0.35;
 /** Stops of green that Shadow Tint takes out of the darkest tones, and the light where it ends. */
 const SHADOW_TINT = { stops: 0.25, end: 0.2 };
+/** At the end of the Dehaze slider, as fitted to Lightroom's own renders. */
+const REMOVED_HAZE = {
+  /** The share of a color's darkest channel that counts as haze. */
+  veil: 0.71,
+  /** How bright the haze itself is, where 1 is white. */
+  airlight: 1.15,
+  /** Lightroom gives back some of the lost light, and takes back some of the gained color. */
+  brightening: 0.16,
+  fading: 0.25,
+};
 /** The gray that negative Dehaze mixes in, and its share at the end of the slider. */
 const ADDED_HAZE = { light: 0.75, share: 0.4 };
 
@@ -45,14 +54,12 @@ function shadowTint(amount: number): Step | null {
 
 /** The dark channel prior, color by color: the brighter its darkest channel, the hazier it is. */
 function removeHaze(light: Rgb, amount: number): Rgb {
-  const { veil, floor, airlight, falloff, brighten, saturation } = response.dehaze;
-  const haze = amount * (veil * Math.max(0, Math.min(...light)) ** falloff + floor);
-  const clear = mapRgb(
-    light,
-    (value) => ((value - haze) / (1 - haze / airlight)) * (1 + brighten * amount),
-  );
+  const { veil, airlight, brightening, fading } = REMOVED_HAZE;
+  const haze = amount * veil * Math.max(0, Math.min(...light));
+  const gain = (1 + brightening * amount) / (1 - haze / airlight);
+  const clear = mapRgb(light, (value) => (value - haze) * gain);
   const gray = luminanceOf(clear);
-  return mapRgb(clear, (value) => mix(gray, value, 1 + saturation * amount));
+  return mapRgb(clear, (value) => mix(value, gray, fading * amount));
 }
 
 function dehaze(amount: number): Step | null {

@@ -1,99 +1,126 @@
-import { clamp, roundTo } from '../../../domain/numbers';
+import { convertRgbToHsv } from 'culori/fn';
+import { mix } from '../../../domain/numbers';
 import { sliderRows, type SliderPath } from '../../../domain/recipe/fields';
 import {
   basicParameters,
+  effectParameters,
   hueBands,
   wheelParameters,
   type Parameter,
 } from '../../../domain/recipe/parameters';
 import type { Tint, Values } from '../../../domain/recipe/recipe';
 import { keysOf } from '../../../domain/records';
+import { onSlider } from '../../../domain/white-balance';
 import { numberAt, type Settings } from '../settings';
 import { isMonochrome } from '../settings-in-force';
-import { response } from './response';
+import { castOfHue } from './working-space';
 
-/** Lightroom's keys that add up to one of our sliders, each with its gain. */
-type Sources = Readonly<Record<string, number>>;
-type SourceTable = Partial<Record<SliderPath, Sources>>;
+/** For each of our sliders, Lightroom's keys that add up to it, and our steps for one of theirs. */
+type Sources = Partial<Record<SliderPath, Readonly<Record<string, number>>>>;
 
-/** Lightroom writes exposure in hundredths of a stop. */
-const FINEST_STEP = 0.01;
-
-const { gain } = response;
-
-const sharedSources = (): SourceTable => ({
+/** Gains other than 1, here and below, are fitted to Lightroom's own renders of real presets. */
+const sharedSources: Sources = {
   'basic.exposure': { Exposure2012: 1 },
   'basic.contrast': { Contrast2012: 1 },
   'basic.highlights': { Highlights2012: 1 },
-  'basic.shadows': { Shadows2012: gain.shadows },
-  'basic.whites': { Whites2012: gain.whites },
-  'basic.blacks': { Blacks2012: gain.blacks },
-  'basic.temperature': { IncrementalTemperature: gain.temperature },
-  'basic.tint': { IncrementalTint: gain.tint },
+  'basic.shadows': { Shadows2012: 0.8 },
+  'basic.whites': { Whites2012: 1 },
+  'basic.blacks': { Blacks2012: 0.55 },
+  'basic.temperature': { IncrementalTemperature: 1.4 },
+  'basic.tint': { IncrementalTint: 1.5 },
   'grading.balance': { SplitToningBalance: 1, ColorGradeBalance: 1 },
-  'effects.clarity': { Clarity2012: gain.clarity, Texture: gain.textureAsClarity },
-  'effects.sharpness': { Sharpness: gain.sharpness, Texture: gain.textureAsSharpness },
+  'effects.clarity': { Clarity2012: 1.2, Texture: 0.25, Dehaze: 0.25 },
+  'effects.sharpness': { Sharpness: 0.4, Texture: 0.3 },
   'effects.grain': { GrainAmount: 1 },
   'effects.grainSize': { GrainSize: 1 },
-  'effects.vignette': { PostCropVignetteAmount: gain.vignette, VignetteAmount: gain.lensVignette },
-  'effects.vignetteMid': { PostCropVignetteMidpoint: 1 },
-});
+};
 
-const bandSources = (slider: string, prefix: string, weight: number): SourceTable =>
+const TONING_GAIN = 0.5;
+const VIGNETTE_GAIN = { darkening: 2.2, lightening: 1, lens: 0.4 };
+/** Lightroom writes exposure in hundredths of a stop. */
+const EXPOSURE_STEP = 0.01;
+
+const bandSources = (slider: string, prefix: string): Sources =>
   Object.fromEntries(
-    hueBands.map(({ name }, band) => [`mixer.${band}.${slider}`, { [prefix + name]: weight }]),
+    hueBands.map(({ name }, band) => [`mixer.${band}.${slider}`, { [prefix + name]: 1 }]),
   );
 
-const colorSources = (): SourceTable => ({
-  'basic.vibrance': { Vibrance: gain.vibrance },
-  'basic.saturation': { Saturation: gain.saturation },
-  ...bandSources('hue', 'HueAdjustment', 1),
-  ...bandSources('sat', 'SaturationAdjustment', gain.bandSat),
-  ...bandSources('lum', 'LuminanceAdjustment', gain.bandLum),
-});
+const colorSources: Sources = {
+  ...sharedSources,
+  'basic.vibrance': { Vibrance: 1 },
+  'basic.saturation': { Saturation: 1 },
+  ...bandSources('hue', 'HueAdjustment'),
+  ...bandSources('sat', 'SaturationAdjustment'),
+  ...bandSources('lum', 'LuminanceAdjustment'),
+};
 
-const monochromeSources = (): SourceTable => bandSources('lum', 'GrayMixer', gain.grayMix);
+const monochromeSources: Sources = { ...sharedSources, ...bandSources('lum', 'GrayMixer') };
 
-const onSlider = (value: number, { min, max, step }: Parameter): number =>
-  roundTo(clamp(value, min, max), Number.isInteger(step) ? step : FINEST_STEP);
+const rowOf = (path: SliderPath): Parameter =>
+  path === 'basic.exposure' ? { ...sliderRows[path], step: EXPOSURE_STEP } : sliderRows[path];
 
 /** Only the sliders that the preset names: those decide which groups it holds. */
-function valuesFrom(table: SourceTable, settings: Settings): Values {
-  const entries = keysOf(table).flatMap((path) => {
-    const named = Object.entries(table[path] ?? {}).filter(
-      ([key]) => numberAt(settings, key) !== undefined,
-    );
-    const sum = named.reduce(
-      (total, [key, weight]) => total + weight * (numberAt(settings, key) ?? 0),
-      0,
-    );
-    return named.length > 0 ? [[path, onSlider(sum, sliderRows[path])] as const] : [];
+function valuesFrom(sources: Sources, settings: Settings): Values {
+  const entries = keysOf(sources).flatMap((path) => {
+    const parts = Object.entries(sources[path] ?? {}).flatMap(([key, gain]) => {
+      const value = numberAt(settings, key);
+      return value === undefined ? [] : gain * value;
+    });
+    const sum = parts.reduce((total, part) => total + part, 0);
+    return parts.length > 0 ? [[path, onSlider(sum, rowOf(path))] as const] : [];
   });
   return Object.fromEntries(entries);
 }
 
+/** Lightroom's two vignettes as one, with its midpoint nearer that of the stronger. */
+function vignetteValues(settings: Settings): Values {
+  if (numberAt(settings, 'PostCropVignetteAmount', 'VignetteAmount') === undefined) return {};
+  const { vignette, vignetteMid } = effectParameters;
+  const amount = numberAt(settings, 'PostCropVignetteAmount') ?? 0;
+  const ofEffects = onSlider(
+    amount * VIGNETTE_GAIN[amount < 0 ? 'darkening' : 'lightening'],
+    vignette,
+  );
+  const ofLens = onSlider(
+    (numberAt(settings, 'VignetteAmount') ?? 0) * VIGNETTE_GAIN.lens,
+    vignette,
+  );
+  const lensShare = ofLens === 0 ? 0 : Math.abs(ofLens) / (Math.abs(ofLens) + Math.abs(ofEffects));
+  const midpointAt = (key: string): number =>
+    onSlider(numberAt(settings, key) ?? vignetteMid.neutral, vignetteMid);
+  const midpoint = mix(
+    midpointAt('PostCropVignetteMidpoint'),
+    midpointAt('VignetteMidpoint'),
+    lensShare,
+  );
+  return {
+    'effects.vignette': onSlider(ofEffects + ofLens, vignette),
+    'effects.vignetteMid': Math.round(midpoint),
+  };
+}
+
 /** Lightroom keeps these two wheels under their old names; other tools use the new ones. */
 function tintOf(settings: Settings, wheel: string): Tint | undefined {
-  const hue = numberAt(settings, `SplitToning${wheel}Hue`, `ColorGrade${wheel}Hue`) ?? 0;
   const sat = numberAt(settings, `SplitToning${wheel}Saturation`, `ColorGrade${wheel}Sat`);
   if (sat === undefined) return undefined;
+  const cast = castOfHue(
+    numberAt(settings, `SplitToning${wheel}Hue`, `ColorGrade${wheel}Hue`) ?? 0,
+  );
+  const [r, g, b] = cast.map((value) => value - Math.min(...cast));
+  const { h = 0, v: chroma } = convertRgbToHsv({ r, g, b });
   return {
-    hue: onSlider(hue, wheelParameters.hue),
-    sat: onSlider(sat * gain.toning, wheelParameters.sat),
+    hue: onSlider(h, wheelParameters.hue),
+    sat: onSlider(sat * chroma * TONING_GAIN, wheelParameters.sat),
   };
 }
 
 export function sliderValues(settings: Settings): Values {
   const [shadows, highlights] = [tintOf(settings, 'Shadow'), tintOf(settings, 'Highlight')];
-  const treatment: Values = isMonochrome(settings)
-    ? {
-        ...valuesFrom(monochromeSources(), settings),
-        'basic.saturation': basicParameters.saturation.min,
-      }
-    : valuesFrom(colorSources(), settings);
+  const monochrome = isMonochrome(settings);
   return {
-    ...valuesFrom(sharedSources(), settings),
-    ...treatment,
+    ...valuesFrom(monochrome ? monochromeSources : colorSources, settings),
+    ...vignetteValues(settings),
+    ...(monochrome && { 'basic.saturation': basicParameters.saturation.min }),
     ...(shadows && { 'grading.shadows': shadows }),
     ...(highlights && { 'grading.highlights': highlights }),
   };

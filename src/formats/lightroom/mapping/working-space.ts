@@ -1,7 +1,8 @@
+import { convertHsvToRgb } from 'culori/fn';
 import { invert, type Matrix } from '../../../domain/matrix';
 import { clamp } from '../../../domain/numbers';
 import type { Rgb } from '../../../domain/pixels';
-import { mapRgb, toEncoded, toLinear } from '../../../domain/srgb';
+import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../../domain/srgb';
 
 /** Linear sRGB to linear ProPhoto RGB, adapted from D65 to D50 so that gray stays gray. */
 const TO_PROPHOTO: Matrix = [
@@ -24,3 +25,10 @@ export const toWorkingSpace = (color: Rgb): Rgb => transform(TO_PROPHOTO, mapRgb
 
 export const fromWorkingSpace = (light: Rgb): Rgb =>
   mapRgb(transform(FROM_PROPHOTO, light), (value) => toEncoded(clamp(value, 0, 1)));
+
+/** What a grading wheel at full saturation adds to a gray in sRGB. Its hues are ProPhoto's. */
+export function castOfHue(hue: number): Rgb {
+  const { r, g, b } = convertHsvToRgb({ h: hue, s: 1, v: 1 });
+  const color = transform(FROM_PROPHOTO, [r, g, b]);
+  return mapRgb(color, (value) => value - luminanceOf(color));
+}
