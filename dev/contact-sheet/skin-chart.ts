@@ -1,14 +1,25 @@
 import sharp from 'sharp';
+import type { Rgb } from '../../src/domain/pixels';
 
-const SKIN_TONES = ['#f7dccb', '#ebbfa3', '#d9a67e', '#bd8560', '#96613f', '#6b4229', '#42281c'];
+/** Levels 0…255, from light to dark. */
+export const skinTones: readonly Rgb[] = [
+  [247, 220, 203],
+  [235, 191, 163],
+  [217, 166, 126],
+  [189, 133, 96],
+  [150, 97, 63],
+  [107, 66, 41],
+  [66, 40, 28],
+];
+
 const PATCH_WIDTH = 100;
-const EDGE = PATCH_WIDTH * SKIN_TONES.length;
+const EDGE = PATCH_WIDTH * skinTones.length;
 
 /** A PNG of skin from light to dark, each falling from sun into shade, above a ramp of grays. */
 export function skinChart(): Promise<Buffer> {
-  const patches = SKIN_TONES.map(
+  const patches = skinTones.map(
     (tone, index) =>
-      `<rect x="${index * PATCH_WIDTH}" width="${PATCH_WIDTH}" height="100%" fill="${tone}"/>`,
+      `<rect x="${index * PATCH_WIDTH}" width="${PATCH_WIDTH}" height="100%" fill="rgb(${tone.join()})"/>`,
   );
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${EDGE}" height="${EDGE}">

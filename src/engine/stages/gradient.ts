@@ -1,7 +1,7 @@
 import { shortEdge } from '../../domain/plane';
-import { gradientParameters } from '../../domain/recipe/parameters';
 import { exposureIncludes } from '../exposure';
 import { withSteps } from '../layer';
+import { scaled } from '../sliders';
 import type { Stage } from '../stage';
 
 /** In short edges. Even the hardest edge is this soft, so that it shows no stair steps. */
@@ -24,7 +24,7 @@ export const gradientStage: Stage = (picture, { recipe, isTouched }) => {
   const [across, down] = [(x2 - x1) * width, (y2 - y1) * height];
   const bearing = Math.atan2(down, across);
   // The square root spends most of the slider on soft edges, which are the useful ones.
-  const fade = Math.hypot(across, down) * Math.sqrt(softness / gradientParameters.softness.max);
+  const fade = Math.hypot(across, down) * Math.sqrt(scaled(softness, 1));
   return withSteps(picture, {
     name: 'gradient',
     sksl: GRADIENT,

@@ -1,6 +1,6 @@
 import { shortEdge, type Point } from '../../domain/plane';
-import { motionBlurParameters } from '../../domain/recipe/parameters';
 import { around, passOf, type Pass } from '../layer';
+import { scaled } from '../sliders';
 import type { Stage } from '../stage';
 
 /** The streak at full amount, in short edges. */
@@ -8,18 +8,17 @@ const LONGEST_STREAK = 0.12;
 /** Each pass fills the gaps between the samples of the one before: 3 × n samples do for n³. */
 const PASSES = 3;
 /** In pixels. Samples further apart than this would show as separate ghosts. */
-const WIDEST_GAP = 1.25;
+const WIDEST_GAP = 1;
 
-/** Squaring is near enough to linear light for highlights to streak as they do in a camera. */
+/** Not in linear light: the GPU blends neighbors in sRGB, and mixing the two beads thin lines. */
 const smearOf = (samples: number): string => `
   float4 $apply(float4 color, Place at) {
     const float SAMPLES = ${samples}.0;
     float4 sum = float4(0.0);
     for (float index = 0.5; index < SAMPLES; index++) {
-      float4 seen = $picture.eval(at.pixel + $stride * (index - SAMPLES / 2.0));
-      sum += float4(seen.rgb * unpremultiplied(seen).rgb, seen.a);
+      sum += $picture.eval(at.pixel + $stride * (index - SAMPLES / 2.0));
     }
-    return float4(sqrt(unpremultiplied(sum).rgb), sum.a / SAMPLES);
+    return unpremultiplied(sum / SAMPLES);
   }
 `;
 
@@ -41,9 +40,10 @@ export const motionBlurStage: Stage = (picture, { recipe, isTouched }) => {
   const { amount, angle } = recipe.motionBlur;
   if (amount === 0 && !isTouched('motionBlur')) return picture;
   const longest = LONGEST_STREAK * shortEdge(picture.size);
-  // Counted for the longest streak, so that dragging the amount compiles no shader.
-  const samples = Math.ceil((longest / WIDEST_GAP) ** (1 / PASSES));
-  const streak = (longest * amount) / motionBlurParameters.amount.max;
+  const streak = scaled(amount, longest);
+  // The count is part of the shader, so a drag starts with enough for any amount.
+  const covered = isTouched('motionBlur.amount') ? longest : streak;
+  const samples = Math.max(1, Math.ceil((covered / WIDEST_GAP) ** (1 / PASSES)));
   const radians = (angle * Math.PI) / 180;
   const gaps = Array.from({ length: PASSES }, (_, pass) => streak / samples ** (pass + 1));
   return gaps

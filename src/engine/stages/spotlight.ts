@@ -3,6 +3,7 @@ import { shortEdge } from '../../domain/plane';
 import { spotlightParameters } from '../../domain/recipe/parameters';
 import { exposureIncludes } from '../exposure';
 import { withSteps } from '../layer';
+import { scaled } from '../sliders';
 import type { Stage } from '../stage';
 
 /** At full strength. Most of the effect is the dimming, because a lit face would soon burn out. */
@@ -22,9 +23,9 @@ export const spotlightStage: Stage = (picture, { recipe, isTouched }) => {
   const { on, strength, softness, cx, cy } = recipe.spotlight;
   if ((!on || strength === 0) && !isTouched('spotlight')) return picture;
   const { size } = picture;
-  const amount = on ? strength / spotlightParameters.strength.max : 0;
+  const amount = on ? scaled(strength, 1) : 0;
   const radius = Math.max(recipe.spotlight.radius, spotlightParameters.radius.step);
-  const fade = radius * mix(NARROWEST_FADE, 1, softness / spotlightParameters.softness.max);
+  const fade = radius * mix(NARROWEST_FADE, 1, scaled(softness, 1));
   return withSteps(picture, {
     name: 'spotlight',
     sksl: SPOTLIGHT,

@@ -1,6 +1,6 @@
-import { textureParameters } from '../../domain/recipe/parameters';
 import type { TextureKind } from '../../domain/recipe/recipe';
-import { passOf, texels, withSteps } from '../layer';
+import { aligned, passOf, withSteps } from '../layer';
+import { scaled } from '../sliders';
 import type { Stage } from '../stage';
 import { materialStep } from './materials/material';
 import { dust } from './textures/dust';
@@ -20,7 +20,7 @@ const textures: Readonly<Record<TextureKind, Texture>> = {
 
 const LAY_OVER = `
   float4 $apply(float4 color, Place at) {
-    float4 sheet = $opacity * $sheet.eval(at.pixel);
+    float4 sheet = $opacity * $sheet;
     float3 hidden = mix(sheet.aaa, sheet.rgb, $luminous);
     return float4(saturate(color.rgb) * (1.0 - hidden) + sheet.rgb, color.a);
   }
@@ -35,7 +35,7 @@ export const textureStage: Stage = (picture, { recipe, isTouched }) => {
   return withSteps(picture, {
     name: 'texture',
     sksl: LAY_OVER,
-    uniforms: { opacity: opacity / textureParameters.opacity.max, luminous: texture.luminous },
-    inputs: { sheet: { ...texels(sheet), reach: { x: 0, y: 0 } } },
+    uniforms: { opacity: scaled(opacity, 1), luminous: texture.luminous },
+    samples: { sheet: aligned(sheet) },
   });
 };

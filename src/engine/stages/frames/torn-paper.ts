@@ -6,8 +6,8 @@ import type { Border } from './border';
  */
 export const tornPaper: Border = {
   margin: 0.05,
+  overlap: 0.056,
   sksl: `
-    const float $DEEPEST_TEAR = 0.06;
     const float3 $CARD = float3(0.83, 0.795, 0.74);
     const float3 $CORE = float3(0.975, 0.965, 0.94);
     const float3 $SHADOW = float3(0.2, 0.16, 0.12);
@@ -23,8 +23,6 @@ export const tornPaper: Border = {
 
     float4 $paint(float4 photo, Spot spot) {
       float outside = outsideOf(spot.at, spot.corner, 0.04);
-      if (outside < -$DEEPEST_TEAR) return photo;
-
       float wander = clouds(3.3 * spot.at + 1.3);
       float jags = clouds(31.0 * spot.at);
       float3 fray = bumps(spot, 330.0);

@@ -5,6 +5,7 @@ const MARGIN = 0.065;
 /** The border of an old print: yellowed from its edges in, foxed, and creased at one corner. */
 export const vintage: Border = {
   margin: MARGIN,
+  overlap: 0.02,
   sksl: `
     const float $MARGIN = ${MARGIN};
     const float $CORNER_RADIUS = 0.016;
@@ -39,7 +40,6 @@ export const vintage: Border = {
 
     float4 $paint(float4 photo, Spot spot) {
       float outside = outsideOf(spot.at, spot.corner - 0.002, $CORNER_RADIUS);
-      if (outside < -0.02) return photo;
       float roughness = clouds(47.0 * spot.at);
       outside += 0.0005 * roughness;
       // The easel's mask throws a little extra light on the print along its edge.
