@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { nameProblem } from '../domain/collection/names';
 import { problemOf, type Problem } from '../domain/refusal';
@@ -27,15 +29,24 @@ export function PresetNameSheet({
   const [isLeaving, setIsLeaving] = useState(false);
   const [failure, setFailure] = useState<Problem | null>(null);
   const isSaving = useRef(false);
+  const navigation = useNavigation();
+
+  usePreventRemove(name !== initialName, ({ data }) => {
+    if (isLeaving || isSaving.current) navigation.dispatch(data.action);
+    else setIsLeaving(true);
+  });
 
   function save(): void {
     setWasTried(true);
     if (isSaving.current || !canSave || nameProblem(name)) return;
     isSaving.current = true;
-    onSave(name).then(goBack, (error: unknown) => {
-      isSaving.current = false;
-      setFailure(problemOf(error, 'Couldn’t save the preset'));
-    });
+    onSave(name).then(
+      () => navigation.isFocused() && goBack(),
+      (error: unknown) => {
+        isSaving.current = false;
+        setFailure(problemOf(error, 'Couldn’t save the preset'));
+      },
+    );
   }
 
   const footer = (
@@ -50,11 +61,7 @@ export function PresetNameSheet({
     </>
   );
   return (
-    <Sheet
-      title={title}
-      onClose={name === initialName || isLeaving ? goBack : () => setIsLeaving(true)}
-      footer={footer}
-    >
+    <Sheet title={title} onClose={goBack} footer={footer}>
       <TextField
         label="Name"
         value={name}

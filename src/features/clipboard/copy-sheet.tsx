@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { groups, type Group } from '../../domain/recipe/parameters';
 import { useApp } from '../../state/app-context';
@@ -10,6 +10,7 @@ import { GroupSwitches } from '../../views/group-switches';
 
 export function CopySheet({ editId }: { readonly editId: string }): ReactElement {
   const { collection, library, notices } = useApp();
+  const navigation = useNavigation();
   const [chosen, setChosen] = useState<readonly Group[]>(groups);
   const [isCopying, setIsCopying] = useState(false);
 
@@ -17,7 +18,7 @@ export function CopySheet({ editId }: { readonly editId: string }): ReactElement
     setIsCopying(true);
     try {
       await collection.clipboard.copy((await library.read(editId)).recipe, chosen);
-      goBack();
+      if (navigation.isFocused()) goBack();
       notices.show({
         message: 'Adjustments copied',
         action: {

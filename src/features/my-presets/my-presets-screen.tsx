@@ -1,10 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../domain/count-of';
 import { useApp } from '../../state/app-context';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -12,21 +9,15 @@ import { goBack } from '../../views/go-back';
 import { PresetTransfers } from '../../views/preset-transfers';
 import { startImport } from '../../views/start-import';
 import { CollectionMenu } from './collection-menu';
+import { CollectionWarnings } from './collection-warnings';
 import { PresetBrowser } from './preset-browser';
 
-export const MyPresetsScreen = observer(function MyPresetsScreen(): ReactElement {
-  const { collection, importing } = useApp();
-  const { damagedCount } = collection.stored;
+export function MyPresetsScreen(): ReactElement {
+  const { importing } = useApp();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const footer = (
     <>
-      {damagedCount > 0 && (
-        <Banner
-          isFailure
-          message={`${countOf(damagedCount, 'preset')} could not be read`}
-          detail="Restore your backup, or import the file again."
-        />
-      )}
+      <CollectionWarnings />
       <PresetTransfers />
       <Button
         kind="primary"
@@ -48,4 +39,4 @@ export const MyPresetsScreen = observer(function MyPresetsScreen(): ReactElement
       {isMenuOpen && <CollectionMenu onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
-});
+}

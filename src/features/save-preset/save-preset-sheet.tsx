@@ -25,7 +25,7 @@ export function SavePresetSheet({ editId }: Props): ReactElement {
       detail: 'Keep your presets safe with cloud backup?',
       action: { label: 'Turn on', run: (): Promise<void> => backup.setOn(true) },
     };
-    const message = `“${saved.name}” saved to My Presets`;
+    const message = saved.name === name.trim() ? 'Preset saved' : `Saved as “${saved.name}”`;
     notices.show((await backup.takeOffer()) ? { message, ...offer } : { message });
   }
 

@@ -13,7 +13,7 @@ import { SwitchRow } from '../../ui/switch-row';
 function statusOf({ isAvailable, isBackingUp, lastBackupAt }: BackupStore): string {
   if (isAvailable === false) return CLOUD_NOT_AVAILABLE;
   if (isBackingUp) return 'Backing up…';
-  if (lastBackupAt === null) return 'No backup from this device yet';
+  if (lastBackupAt === null) return 'No backup yet';
   const time = new Date(lastBackupAt).toLocaleString(undefined, {
     dateStyle: 'medium',
     timeStyle: 'short',
@@ -23,7 +23,7 @@ function statusOf({ isAvailable, isBackingUp, lastBackupAt }: BackupStore): stri
 
 export const BackupSection = observer(function BackupSection(): ReactElement {
   const { backup } = useApp();
-  useEffect(() => void backup.refresh(), [backup]);
+  useEffect(() => void backup.inspect(), [backup]);
   const footnote =
     backup.isAvailable === false
       ? 'Cloud backup needs iCloud. To keep a copy without it, use “Export all presets”.'

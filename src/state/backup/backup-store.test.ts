@@ -1,5 +1,10 @@
 import { expect, test, vi } from 'vitest';
-import { backedUpPhone, cloudNames, presetPhone } from '../../../test/support/preset-phone';
+import {
+  anotherPhone,
+  backedUpPhone,
+  cloudNames,
+  presetPhone,
+} from '../../../test/support/preset-phone';
 
 test('nothing is written while the toggle is off', async () => {
   const phone = await presetPhone();
@@ -93,6 +98,15 @@ test('a backup that has vanished from the cloud is written again', async () => {
   phone.services.device.emit('foreground');
   await phone.wait();
   expect(cloudNames(phone)).toEqual(['Dusk']);
+});
+
+test('a new phone shows the time of the backup that it could restore', async () => {
+  const old = await backedUpPhone(['Dusk']);
+  const backedUpAt = old.services.clock.now();
+  const phone = await anotherPhone(old);
+  await phone.wait(60_000);
+  await phone.backup.inspect();
+  expect(phone.backup.lastBackupAt).toBe(backedUpAt);
 });
 
 test('backup is offered once, and only when there is a cloud', async () => {

@@ -26,6 +26,7 @@ export class BackupStore {
   /** Null until the cloud has answered. */
   isAvailable: boolean | null = null;
   isBackingUp = false;
+  cloudModifiedAt: number | null = null;
   /** Why the last backup did not go through. */
   failure: (Problem & { readonly isUnreadable: boolean }) | null = null;
   /** Set while Restore runs. The file streams in, so there is no total to count up to. */
@@ -42,6 +43,7 @@ export class BackupStore {
     makeObservable(this, {
       isAvailable: observableRef,
       isBackingUp: observableRef,
+      cloudModifiedAt: observableRef,
       failure: observableRef,
       restoring: observableRef,
       isRestoring: computed,
@@ -65,7 +67,7 @@ export class BackupStore {
   }
 
   get lastBackupAt(): number | null {
-    return this.core.settings.get(lastBackup)?.at ?? null;
+    return this.core.settings.get(lastBackup)?.at ?? this.cloudModifiedAt;
   }
 
   get isPending(): boolean {
@@ -82,6 +84,14 @@ export class BackupStore {
     // The file is gone after a change of account, or after the user has deleted it.
     const isOwed = this.isPending || (await cloud.lastModified().catch(() => null)) === null;
     if (isOwed && !this.isBackingUp && (this.failure || !this.cancelTimer)) this.schedule(DEBOUNCE);
+  }
+
+  /** For Settings: on a new phone, only the cloud knows when the last backup was. */
+  async inspect(): Promise<void> {
+    await this.refresh();
+    if (!this.isAvailable || this.lastBackupAt !== null) return;
+    const modifiedAt = await this.core.services.cloudBackup.lastModified().catch(() => null);
+    runInAction(() => (this.cloudModifiedAt = modifiedAt));
   }
 
   async setOn(isOn: boolean): Promise<void> {

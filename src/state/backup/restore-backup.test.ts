@@ -73,6 +73,17 @@ test('a file that breaks off gives up the presets before the break', async () =>
   expect(phone.shown).toMatchObject([{ message: 'Backup cannot be read', isFailure: true }]);
 });
 
+test('Restore brings back a preset whose damaged row was removed', async () => {
+  const old = await backedUpPhone(['Dusk']);
+  await old.storage.query(`UPDATE presets SET recipe = 'null'`);
+  const phone = await presetPhone(old.disk);
+  await phone.collection.removeDamaged();
+  await phone.backup.setOn(true);
+  await phone.backup.restore();
+  expect(await phone.storage.query('SELECT name FROM presets')).toEqual([{ name: 'Dusk' }]);
+  expect([phone.names(), phone.collection.stored.damagedIds]).toEqual([['Dusk'], []]);
+});
+
 test('Restore says so when there is no backup', async () => {
   const phone = await presetPhone();
   await phone.backup.restore();

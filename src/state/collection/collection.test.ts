@@ -109,7 +109,10 @@ test('a damaged row costs only its own preset, and is counted and kept', async (
   await phone.storage.query(`UPDATE presets SET recipe = '{"basic":' WHERE name = 'Damaged'`);
 
   const restarted = await presetPhone(phone.disk);
-  expect([restarted.names(), restarted.collection.stored.damagedCount]).toEqual([['Sound'], 1]);
+  expect([restarted.names(), restarted.collection.stored.damagedIds.length]).toEqual([
+    ['Sound'],
+    1,
+  ]);
   expect(await restarted.storage.query('SELECT id FROM presets')).toHaveLength(2);
 });
 

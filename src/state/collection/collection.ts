@@ -24,6 +24,7 @@ import {
   erasePresetRows,
   readDeletedIds,
   readPresetRows,
+  removeDamagedRows,
   writePresetRows,
   type StoredPresets,
 } from '../../storage/presets/preset-rows';
@@ -163,6 +164,11 @@ export class Collection {
       const erased = new Set(ids);
       this.show(this.stored.presets.filter(({ id }) => !erased.has(id)));
     });
+  }
+
+  async removeDamaged(): Promise<void> {
+    await removeDamagedRows(this.core.storage, this.stored.damagedIds);
+    runInAction(() => (this.stored = { ...this.stored, damagedIds: [] }));
   }
 
   /** Takes in what a backup holds, and returns the presets that this added or changed. */

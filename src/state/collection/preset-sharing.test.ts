@@ -1,4 +1,5 @@
 import { unzipSync } from 'fflate';
+import { when } from 'mobx';
 import { expect, test } from 'vitest';
 import {
   presetDraft,
@@ -91,6 +92,7 @@ test('a cancelled Export all shares nothing', async () => {
   const phone = await presetPhone();
   await phone.collection.add(Array.from({ length: 200 }, () => presetDraft('Dusk')));
   const sharing = phone.presetSharing.shareAll(phone.collection.custom);
+  await when(() => phone.presetSharing.isExporting);
   phone.presetSharing.progress?.cancel();
   await sharing;
   expect([sharedFiles(phone), phone.shown, phone.presetSharing.progress]).toEqual([[], [], null]);

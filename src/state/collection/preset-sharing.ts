@@ -3,6 +3,7 @@ import type { CustomPreset } from '../../domain/collection/custom-preset';
 import { fileStem, nameGiver } from '../../domain/collection/names';
 import { countOf } from '../../domain/count-of';
 import { NEUTRAL_SAMPLE } from '../../domain/example-names';
+import { roundTo } from '../../domain/numbers';
 import { paced } from '../../domain/pacing';
 import type { Preset } from '../../domain/preset';
 import { applyPreset } from '../../domain/recipe/applying';
@@ -11,15 +12,18 @@ import type { Work } from '../../domain/work';
 import { writeZip, type NamedBytes } from '../../formats/backup/write-zip';
 import { lookAsCube } from '../../formats/cube/look-as-cube';
 import { writeMypreset } from '../../formats/mypreset/mypreset';
+import type { FilePath } from '../../ports/files';
 import type { Core } from '../core';
 import { intactAmong, portable } from './portable';
 
+const PROGRESS_STEP = 0.01;
 const ZIP_NAME = 'My Presets';
 
 /** Sends presets to the share sheet. It reports its own failures. */
 export class PresetSharing {
-  /** Set while a file is being made. */
+  /** Set while a zip is being written. */
   progress: { readonly fraction: number; readonly cancel: () => void } | null = null;
+  private isBusy = false;
 
   constructor(private readonly core: Core) {
     makeObservable(this, { progress: observableRef, isExporting: computed });
@@ -51,19 +55,32 @@ export class PresetSharing {
   /** One zip, or several if there are more presets than one import takes. */
   shareAll(presets: readonly CustomPreset[]): Promise<void> {
     const { services, storage, notices } = this.core;
-    return this.run(async (work) => {
+    return this.run(async () => {
       const intact = await intactAmong(storage, presets);
       const zipName = nameGiver([]);
       for (let from = 0; from < intact.length; from += services.limits.zipPresets) {
-        const files = this.filesOf(intact.slice(from, from + services.limits.zipPresets), work);
         const path = storage.files.pathOf('outbox', `${zipName(ZIP_NAME)}.zip`);
-        await services.files.writePieces(path, writeZip(files));
+        await this.zip(path, intact.slice(from, from + services.limits.zipPresets));
         await services.sharing.share([path]);
       }
       if (intact.length === presets.length) return;
       const detail = `Left out: ${countOf(presets.length - intact.length, 'preset')}.`;
       notices.show({ message: 'LUT missing', detail, isFailure: true });
     });
+  }
+
+  private async zip(path: FilePath, presets: readonly CustomPreset[]): Promise<void> {
+    const controller = new AbortController();
+    const onProgress = (exact: number): void => {
+      const fraction = roundTo(exact, PROGRESS_STEP);
+      if (fraction === this.progress?.fraction) return;
+      runInAction(() => (this.progress = { fraction, cancel: (): void => controller.abort() }));
+    };
+    onProgress(0);
+    const files = this.filesOf(presets, { signal: controller.signal, onProgress });
+    await this.core.services.files
+      .writePieces(path, writeZip(files))
+      .finally(() => runInAction(() => (this.progress = null)));
   }
 
   private async *filesOf(presets: readonly CustomPreset[], work: Work): AsyncGenerator<NamedBytes> {
@@ -86,16 +103,10 @@ export class PresetSharing {
     await services.sharing.share([storage.files.pathOf('outbox', name)]);
   }
 
-  private async run(job: (work: Work) => Promise<void>): Promise<void> {
-    if (this.progress) return;
-    const controller = new AbortController();
-    const onProgress = (fraction: number): void => {
-      runInAction(() => (this.progress = { fraction, cancel: (): void => controller.abort() }));
-    };
-    onProgress(0);
-    await job({ signal: controller.signal, onProgress }).catch((error: unknown) =>
-      this.core.notices.fail(error, 'Couldn’t export'),
-    );
-    runInAction(() => (this.progress = null));
+  private async run(job: () => Promise<void>): Promise<void> {
+    if (this.isBusy) return;
+    this.isBusy = true;
+    await job().catch((error: unknown) => this.core.notices.fail(error, 'Couldn’t export'));
+    this.isBusy = false;
   }
 }

@@ -6,7 +6,7 @@ import {
   type CustomPreset,
 } from '../../domain/collection/custom-preset';
 import { partialLookSchema } from '../../domain/recipe/schema';
-import type { Database, SqlValue } from '../../ports/database';
+import type { SqlValue } from '../../ports/database';
 import type { Connection } from '../connection';
 import type { SweptTable } from '../swept-table';
 
@@ -52,8 +52,8 @@ const COUNT_CHANGE = 'UPDATE presetChanges SET count = count + 1';
 export interface StoredPresets {
   /** Newest first, the recently deleted among them. */
   readonly presets: readonly CustomPreset[];
-  /** Rows that cannot be read. They are left as they are. */
-  readonly damagedCount: number;
+  /** Rows that cannot be read. They stay until the user removes them. */
+  readonly damagedIds: readonly string[];
   readonly changeCount: number;
 }
 
@@ -63,14 +63,17 @@ export async function readPresetRows(connection: Connection, now: number): Promi
     'SELECT * FROM presets WHERE deletedAt IS NULL OR deletedAt > ? ORDER BY position DESC',
     [now - TIME_IN_RECENTLY_DELETED],
   );
-  const presets = rows.flatMap((row) => {
+  const presets: CustomPreset[] = [];
+  const damagedIds: string[] = [];
+  for (const row of rows) {
     const record = presetRow(row);
-    return record instanceof type.errors ? [] : [customPreset(record)];
-  });
+    if (record instanceof type.errors) damagedIds.push(String(row.id));
+    else presets.push(customPreset(record));
+  }
   const [changes] = await connection.query('SELECT total(count) AS count FROM presetChanges');
   return {
     presets,
-    damagedCount: rows.length - presets.length,
+    damagedIds,
     changeCount: Number(changes.count),
   };
 }
@@ -97,6 +100,14 @@ export function erasePresetRows(connection: Connection, ids: readonly string[]):
     await database.run(`DELETE FROM presets WHERE ${HAS_ID}`, [idList]);
     await database.run(COUNT_CHANGE);
   });
+}
+
+/** These do not count as deleted, so a backup keeps its sound copies of them. */
+export async function removeDamagedRows(
+  connection: Connection,
+  ids: readonly string[],
+): Promise<void> {
+  await connection.query(`DELETE FROM presets WHERE ${HAS_ID}`, [JSON.stringify(ids)]);
 }
 
 /** Every revision of every preset that was deleted on this device. */
