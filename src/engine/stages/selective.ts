@@ -6,18 +6,24 @@ import { basicSteps } from './basic';
 import { backgroundBlurStep } from './selective/background-blur';
 import { maskedStep, type MaskedContext } from './selective/masked-step';
 
-const UNADJUSTED = `float4 unadjusted;`;
+const UNADJUSTED = `
+  float4 unadjusted;
+  float unadjustedSlope;
+`;
 
 const REMEMBER = `
   float4 $apply(float4 color, Place at) {
     unadjusted = color;
+    unadjustedSlope = toneSlope;
     return color;
   }
 `;
 
 const CONFINE = `
   float4 $apply(float4 color, Place at) {
-    return mix(color, unadjusted, abs($subjectAt(at.frame) - $maskOnTarget));
+    float offTarget = abs($subjectAt(at.frame) - $maskOnTarget);
+    toneSlope = mix(toneSlope, unadjustedSlope, offTarget);
+    return mix(color, unadjusted, offTarget);
   }
 `;
 

@@ -1,5 +1,5 @@
 import { clamp, smoothstep } from '../../../domain/numbers';
-import { around, passOf, whole, withSteps, type Step } from '../../layer';
+import { around, passOf, stretched, withSteps, type Step } from '../../layer';
 import { maskedStep, type MaskedContext } from './masked-step';
 
 /** The radius of the blur at 100, in long edges. */
@@ -43,9 +43,10 @@ const DISC = `
 
 const BLEND = `
   float4 $apply(float4 color, Place at) {
-    float4 soft = unpremultiplied($blurred.eval(at.frame));
-    float background = 1.0 - $subjectAt(at.frame);
-    return float4(mix(color.rgb, soft.rgb, background * soft.a * $onset), color.a);
+    float4 soft = unpremultiplied($blurred);
+    float softness = (1.0 - $subjectAt(at.frame)) * soft.a * $onset;
+    toneSlope *= 1.0 - softness;
+    return float4(mix(color.rgb, soft.rgb, softness), color.a);
   }
 `;
 
@@ -72,7 +73,7 @@ export function backgroundBlurStep(context: MaskedContext): Step {
     sksl: BLEND,
     // The proxy is soft in itself, so a blur finer than its pixels fades in from the sharp photo.
     uniforms: { onset: smoothstep(0, 1, radius) },
-    inputs: { blurred: whole(blurred) },
+    samples: { blurred: stretched(blurred, context.size) },
     dithers: true,
   });
 }

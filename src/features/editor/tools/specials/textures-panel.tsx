@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { scaleSize } from '../../../../domain/plane';
 import { textureKinds, textureParameters } from '../../../../domain/recipe/parameters';
 import type { TextureKind, Values } from '../../../../domain/recipe/recipe';
 import { withValues } from '../../../../domain/recipe/values';
@@ -15,9 +14,9 @@ import { RecipeThumbnail } from '../../../../views/preset-thumbnail';
 import { RecipeSlider } from '../../recipe-slider';
 import type { PanelProps } from '../../tool';
 
-const TILE = { width: 72, height: 96 };
-/** A tile shows one corner of a larger picture, or specks and fibers would be too small to see. */
-const THUMBNAIL = scaleSize(TILE, 2);
+const THUMBNAIL = { width: 72, height: 96 };
+/** Specks and fibers are too small to see in a thumbnail of the whole photo. */
+const closeUps: Partial<Record<TextureKind, number>> = { dust: 4, filmDust: 4, paper: 4 };
 const FIRST_OPACITY = 70;
 
 const names: Record<TextureKind, string> = {
@@ -50,8 +49,13 @@ export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelPr
               onPress={() => editor.set(texture(kind, current.opacity || FIRST_OPACITY))}
               style={styles.tile}
             >
-              <View style={styles.corner}>
-                <RecipeThumbnail photo={editor.subject.photo} recipe={recipe} size={THUMBNAIL} />
+              <View>
+                <RecipeThumbnail
+                  photo={editor.subject.photo}
+                  recipe={recipe}
+                  size={THUMBNAIL}
+                  zoom={kind ? closeUps[kind] : 1}
+                />
                 {selected && <View style={styles.ring} />}
               </View>
               <Text variant="caption" centered tone={selected ? 'accent' : 'text'}>
@@ -70,7 +74,6 @@ export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelPr
 
 const useStyles = themedStyles((colors) => ({
   panel: { gap: space.sm, paddingTop: space.sm },
-  corner: { ...TILE, borderRadius: radius.photo, overflow: 'hidden' },
   tile: { gap: space.xs },
   ring: {
     position: 'absolute',
