@@ -77,7 +77,7 @@ export function packLut({ shaper, cube }: Lut): Uint8Array {
 }
 
 /** Skia on a phone reads a view's whole buffer, so each part needs a buffer of its own. */
-const copyOf = (bytes: Uint8Array, start: number, end?: number): Uint8Array =>
+const copyOf = (bytes: Uint8Array, start: number, end: number): Uint8Array =>
   new Uint8Array(bytes.subarray(start, end));
 
 function shapeAt(header: Float32Array, start: number): Shape {
@@ -87,7 +87,8 @@ function shapeAt(header: Float32Array, start: number): Shape {
 
 /** Throws for bytes that this version's `packLut` did not write. */
 export function loadLut(skia: SkiaApi, bytes: Uint8Array): LutAtlas {
-  const header = new Float32Array(copyOf(bytes, 0, HEADER_BYTES).buffer);
+  const header = new Float32Array(new ArrayBuffer(HEADER_BYTES));
+  new Uint8Array(header.buffer).set(bytes.subarray(0, HEADER_BYTES));
   const [shaperShape, cubeShape] = [shapeAt(header, 1), shapeAt(header, 1 + SHAPE_FLOATS)];
   const cubeStart = HEADER_BYTES + bytesOf(shaperImageSize(shaperShape));
   const length = cubeStart + bytesOf(cubeImageSize(cubeShape));

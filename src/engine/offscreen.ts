@@ -5,7 +5,7 @@ import { blankPixels, pastePixels } from './raster';
 import { tilesOf } from './regions';
 import { ClipOp, ColorType, type AlphaType, type SkiaApi } from './skia';
 
-type Draw = (canvas: SkCanvas) => void;
+export type Draw = (canvas: SkCanvas) => void;
 
 /**
  * The one GPU surface that everything off screen is drawn on, a tile at a time. A browser has only
@@ -19,7 +19,6 @@ export class Offscreen {
     private readonly edge: number,
   ) {}
 
-  /** `draw` must replace every pixel of the region: the surface is not cleared. */
   capture(region: Rect, alphaType: AlphaType, draw: Draw): Pixels {
     const tiles = tilesOf(region, this.edge);
     if (tiles.length === 1) return this.captureTile(region, alphaType, draw);
@@ -44,6 +43,7 @@ export class Offscreen {
     try {
       canvas.translate(-tile.x, -tile.y);
       canvas.clipRect(tile, ClipOp.Intersect, false);
+      canvas.clear(this.skia.Color('transparent'));
       draw(canvas);
     } finally {
       canvas.restore();

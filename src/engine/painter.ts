@@ -4,7 +4,7 @@ import type { Pixels } from '../domain/pixels';
 import type { Rect } from '../domain/plane';
 import { inputsOf, type Generated, type Input, type Pass } from './layer';
 import { LayerCache, type Piece } from './layer-cache';
-import { Offscreen } from './offscreen';
+import { Offscreen, type Draw } from './offscreen';
 import { partsOf, type Part } from './parts';
 import { Programs } from './programs';
 import { imageFromPixels } from './raster';
@@ -45,6 +45,7 @@ export class Painter {
     this.cache.clear();
   }
 
+  /** The next render starts afresh. */
   dispose(): void {
     this.cache.clear();
     this.programs.dispose();
@@ -52,11 +53,25 @@ export class Painter {
   }
 
   private capture(pass: Pass, region: Rect, alphaType: AlphaType): Pixels {
-    const padding = Math.ceil(BLUR_REACH * (pass.blur ?? 0));
+    const { blur = 0 } = pass;
+    const padding = Math.ceil(BLUR_REACH * blur);
     const padded = widened(region, { x: padding, y: padding });
     return this.withDrawing(pass, padded, BlendMode.Src, (draw) =>
-      this.offscreen.capture(region, alphaType, draw),
+      this.offscreen.capture(region, alphaType, blur ? this.blurring(draw, blur) : draw),
     );
+  }
+
+  private blurring(draw: Draw, sigma: number): Draw {
+    return (canvas) => {
+      const paint = this.skia.Paint();
+      const filter = this.skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal, null);
+      paint.setImageFilter(filter);
+      canvas.saveLayer(paint);
+      draw(canvas);
+      canvas.restore();
+      filter.dispose();
+      paint.dispose();
+    };
   }
 
   /** Every input is ready before anything is drawn, because making one takes the surface. */
@@ -64,7 +79,7 @@ export class Painter {
     pass: Pass,
     region: Rect,
     blendMode: BlendMode,
-    use: (draw: (canvas: SkCanvas) => void) => Result,
+    use: (draw: Draw) => Result,
   ): Result {
     const parts = partsOf(pass, region, this.limits.textureEdge).map((part) => ({
       ...part,
@@ -95,10 +110,6 @@ export class Painter {
     } finally {
       samplers.forEach((sampler) => sampler.dispose());
     }
-    if (!pass.blur) return;
-    const blur = this.skia.ImageFilter.MakeBlur(pass.blur, pass.blur, TileMode.Decal, null);
-    paint.setImageFilter(blur);
-    blur.dispose();
   }
 
   /** Steps that read the same layer share one piece of it. */

@@ -47,11 +47,15 @@ export function reducedImage(
   try {
     paint.setBlendMode(BlendMode.Src);
     const canvas = surface.getCanvas();
-    canvas.translate(-region.x, -region.y);
     for (const tile of tilesOf(region, Math.ceil(READ_EDGE / factor))) {
       const read = overlap(enlarged(tile, factor), allOf(original.size));
       const image = original.readRegion(read);
-      canvas.drawImageRectOptions(image, allOf(read), tile, filter, mipmap, paint);
+      // Not `drawImageRect`, which ignores mipmaps.
+      canvas.save();
+      canvas.translate(tile.x - region.x, tile.y - region.y);
+      canvas.scale(tile.width / read.width, tile.height / read.height);
+      canvas.drawImageOptions(image, 0, 0, filter, mipmap, paint);
+      canvas.restore();
       image.dispose();
     }
     return surface.makeImageSnapshot();

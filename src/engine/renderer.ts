@@ -104,6 +104,12 @@ export class Renderer {
   /** Opaque pixels are the same premultiplied or not, and Skia takes a whole pass to convert. */
   private pixelsOf(plan: Plan, region: Rect): Pixels {
     const alphaType = plan.isOpaque ? AlphaType.Premul : AlphaType.Unpremul;
-    return this.painter.pixelsOf(plan.pass, inPass(plan, region), alphaType);
+    const pixels = this.painter.pixelsOf(plan.pass, inPass(plan, region), alphaType);
+    // Short of memory, a GPU drops a draw and reports nothing.
+    if (plan.isOpaque && pixels.data[pixels.data.length - 1] === 0) {
+      this.painter.dispose();
+      throw new Error('The graphics processor drew nothing');
+    }
+    return pixels;
   }
 }

@@ -1,12 +1,17 @@
 import { readFile } from 'node:fs/promises';
+import type { SkImage } from '@shopify/react-native-skia';
 import sharp from 'sharp';
 import type { ExampleName } from '../../src/domain/example-names';
 import { defaultLimits } from '../../src/domain/limits';
+import type { LutTable } from '../../src/domain/lut';
+import { gridOf } from '../../src/domain/lut-grid';
 import type { Pixels, Rgb } from '../../src/domain/pixels';
-import type { Size } from '../../src/domain/plane';
+import type { Rect, Size } from '../../src/domain/plane';
 import { neutralRecipe, type Recipe, type Values } from '../../src/domain/recipe/recipe';
 import { withValues } from '../../src/domain/recipe/values';
+import { loadLut, packLut, type LutAtlas } from '../../src/engine/lut-atlas';
 import { imageFromPixels } from '../../src/engine/raster';
+import { reducedImage } from '../../src/engine/reduce';
 import { Renderer } from '../../src/engine/renderer';
 import type { Scene, Source } from '../../src/engine/scene';
 import { skia } from './skia';
@@ -39,6 +44,28 @@ export const sourceOf = (pixels: Pixels): Source => ({
   preview: imageFromPixels(skia, pixels),
 });
 
+/** A source whose preview copy is `reduction` times too small, so that it must read the original. */
+export function originalOf(pixels: Pixels, reduction = 4): Required<Source> {
+  const source = sourceOf(pixels);
+  const readRegion = ({ x, y, width, height }: Rect): SkImage =>
+    imageFromPixels(
+      skia,
+      painted(width, height, (across, down) => levelsAt(pixels, x + across, y + down)),
+    );
+  const original = { ...source, readRegion };
+  return { ...original, preview: reducedImage(skia, original, reduction) };
+}
+
+export const tableOf = (size: number, look: (color: Rgb) => Rgb): LutTable => ({
+  size,
+  min: [0, 0, 0],
+  max: [1, 1, 1],
+  values: Float32Array.from(gridOf(size, look).colors.flat()),
+});
+
+export const lutOf = (size: number, look: (color: Rgb) => Rgb): LutAtlas =>
+  loadLut(skia, packLut({ shaper: null, cube: tableOf(size, look) }));
+
 /** At full size. */
 export const rendered = (scene: Scene): Pixels =>
   renderer.render(scene, { size: renderer.outputSize(scene) });
@@ -50,8 +77,29 @@ export const edited = (pixels: Pixels, values: Values): Pixels =>
 export const mapped = (values: Values, ...colors: Rgb[]): Rgb[] =>
   renderer.mapColors({ recipe: recipeWith(values) }, colors);
 
+export const gray = (tone: number): Rgb => [tone, tone, tone];
+
+export const chromaOf = (color: Rgb): number => Math.max(...color) - Math.min(...color);
+
+/** The standard deviation of the green levels. */
+export function spreadOf({ data }: Pixels): number {
+  const greens = data.filter((_, index) => index % 4 === 1);
+  const mean = greens.reduce((sum, level) => sum + level, 0) / greens.length;
+  return Math.sqrt(greens.reduce((sum, level) => sum + (level - mean) ** 2, 0) / greens.length);
+}
+
 export const largestDifference = (a: Pixels, b: Pixels): number =>
   a.data.reduce((most, level, index) => Math.max(most, Math.abs(level - b.data[index])), 0);
+
+/** By libvips, so that the renderer is not judged by its own resampling. */
+export async function resized({ data, width, height }: Pixels, size: Size): Promise<Pixels> {
+  const picture = sharp(data, { raw: { width, height, channels: 4 } });
+  const bytes = await picture
+    .resize({ ...size, fit: 'fill' })
+    .raw()
+    .toBuffer();
+  return { ...size, data: new Uint8Array(bytes) };
+}
 
 export async function examplePixels(name: ExampleName, { width, height }: Size): Promise<Pixels> {
   const photo = sharp(await readFile(`assets/examples/${name}.jpg`));

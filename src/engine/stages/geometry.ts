@@ -10,9 +10,9 @@ import type { Original, Source } from '../scene';
 /** Densities are pixels of the source across one pixel drawn. */
 const LEAST_PREVIEW_DENSITY = 1.5;
 /** Past this a cubic skips pixels, and fine patterns alias. */
-const MOST_CUBIC_DENSITY = 1.3;
+const MOST_CUBIC_DENSITY = 1.2;
 /** Past this the four samples of `SHRINK` leave gaps. */
-const MOST_SHRINK_DENSITY = 3.2;
+const MOST_SHRINK_DENSITY = 2.4;
 /** In pixels. A frame that is this close to the source's grid is copied, not resampled. */
 const GRID_TOLERANCE = 0.01;
 

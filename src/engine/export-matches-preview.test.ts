@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import {
+  examplePixels,
+  originalOf,
+  recipeWith,
+  renderer,
+  resized,
+  sourceOf,
+} from '../../test/support/rendering';
+import { builtInPresets } from '../domain/built-ins';
+import { meanDeltaE } from '../domain/color-difference';
+import { scaleSize } from '../domain/plane';
+import { applyPreset } from '../domain/recipe/applying';
+import { neutralRecipe } from '../domain/recipe/recipe';
+import { strongestEffects } from '../../test/support/strongest-effects';
+
+const photo = await examplePixels('interior', { width: 60, height: 40 });
+const source = sourceOf(photo);
+
+test.each(builtInPresets)('an export of $name, shrunk, looks like its preview', async (preset) => {
+  const recipe = applyPreset(neutralRecipe, preset);
+  const { readRegion } = originalOf(photo);
+  const exported = await renderer.renderInTiles(
+    { source: { ...source, readRegion }, recipe },
+    source.size,
+    {},
+  );
+  const size = scaleSize(source.size, 0.5);
+  const preview = renderer.render({ source, recipe }, { size });
+  expect(meanDeltaE(await resized(exported, size), preview)).toBeLessThan(1.5);
+});
+
+test.each(Object.entries(strongestEffects))(
+  'a patch of a 12 MP export with %s, shrunk, looks like its preview',
+  async (_, values) => {
+    const patchAt = (scale: number) =>
+      renderer.render(
+        { source, recipe: recipeWith(values) },
+        {
+          size: scaleSize({ width: 1080, height: 720 }, scale),
+          region: { x: 100 * scale, y: 250 * scale, width: 16 * scale, height: 16 * scale },
+        },
+      );
+    const shrunk = await resized(patchAt(4), { width: 16, height: 16 });
+    expect(meanDeltaE(shrunk, patchAt(1))).toBeLessThan(1.5);
+  },
+);
