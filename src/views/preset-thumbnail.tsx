@@ -13,6 +13,9 @@ import { Icon } from '../ui/icon';
 import { radius } from '../ui/theme';
 import { themedStyles } from '../ui/theme-context';
 
+/** Pixels to a point. A third would more than double the work, and hardly shows in a photo. */
+const MOST_DENSITY = 2;
+
 interface RecipeThumbnailProps {
   readonly photo: Photo;
   readonly recipe: Recipe;
@@ -32,7 +35,8 @@ export function RecipeThumbnail({
   const styles = useStyles();
   const { thumbnails } = useApp().editing;
   const [uri, setUri] = useState<string | null>();
-  const order = { photo, recipe, zoom, size: scaleSize(size, PixelRatio.get()) };
+  const density = Math.min(PixelRatio.get(), MOST_DENSITY);
+  const order = { photo, recipe, zoom, size: scaleSize(size, density) };
   const key = keyOfOrder(order);
   const request = useEffectEvent(() => thumbnails.request(order, setUri));
   useEffect(() => request(), [key]);

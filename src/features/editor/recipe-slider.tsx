@@ -34,6 +34,11 @@ export const EditorSlider = observer(function EditorSlider({
   const { hints } = useApp().editing;
   // Through a computed value, so that dragging another slider does not render this one.
   const value = computed(() => read(editor.recipe)).get();
+  const move = (next: number): void => {
+    // Another finger, lifted from another control, may have ended the gesture meanwhile.
+    editor.beginGesture(control);
+    editor.change((recipe) => write(recipe, next));
+  };
   const end = (): void => {
     if (editor.recipe !== editor.settled) hints.offer('reset', 'compare');
     editor.endGesture();
@@ -44,7 +49,7 @@ export const EditorSlider = observer(function EditorSlider({
       value={value}
       trackColors={track}
       onStart={() => editor.beginGesture(control)}
-      onChange={(next) => editor.change((recipe) => write(recipe, next))}
+      onChange={move}
       onEnd={end}
     />
   );

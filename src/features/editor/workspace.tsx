@@ -1,6 +1,6 @@
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../state/app-context';
@@ -26,6 +26,8 @@ export const Workspace = observer(function Workspace({ editor }: PanelProps): Re
   const preview = previewOf(editor);
   const tools = toolsFor[kind];
   const [tool, setTool] = useState(tools[0]);
+  // A control that is taken away under the finger never reports the end of its gesture.
+  useEffect(() => () => editor.endGesture(), [editor, tool]);
 
   const insets = useSafeAreaInsets();
   const isInSeries = computed(() => library.seriesOf(id).length > 1).get();

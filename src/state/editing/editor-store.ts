@@ -1,4 +1,4 @@
-import { actionBound, computed, makeObservable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { Size } from '../../domain/plane';
 import { tweak } from '../../domain/recipe/applying';
 import type { Recipe, Values } from '../../domain/recipe/recipe';
@@ -38,14 +38,15 @@ export class EditorStore {
       recipe: computed,
       scene: computed,
       isInGesture: computed,
-      change: actionBound,
-      beginGesture: actionBound,
-      endGesture: actionBound,
-      cancelGesture: actionBound,
-      undo: actionBound,
-      redo: actionBound,
+      change: action,
+      beginGesture: action,
+      endGesture: action,
+      cancelGesture: action,
+      undo: action,
+      redo: action,
     });
     this.live = new LiveScene(lease, () => this.recipe);
+    this.onClose(core.services.device.on('background', () => this.endGesture()));
   }
 
   /** Changes in every frame of a drag: only the dragged control and the preview should read it. */

@@ -10,7 +10,9 @@ import {
 import { clamp } from '../../domain/numbers';
 import type { Point, Rect, Size } from '../../domain/plane';
 import { neutralRecipe } from '../../domain/recipe/recipe';
+import { Refusal } from '../../domain/refusal';
 import { fitted, growAbout, placePicture, zoomFor, type Zoom } from '../../domain/zoom';
+import { CHANNELS } from '../../engine/raster';
 import type { Scene } from '../../engine/scene';
 import type { EditorStore } from './editor-store';
 
@@ -20,6 +22,8 @@ const LEAST_CLOSE_UP = 2;
 const PINCH_REACH = 4;
 /** Only a tight crop stretches the preview copy this far, and is worth decoding the original. */
 const MOST_FITTED_STRETCH = 1.5;
+
+const NOT_SHARP = 'Couldn’t show the full detail';
 
 /** How the open tool wants the photo shown. */
 export interface Framing {
@@ -62,7 +66,8 @@ export class Preview {
     editor.onClose(
       when(
         () => this.needsOriginal,
-        () => void this.sharpen(),
+        () =>
+          void this.sharpen().catch((error: unknown) => editor.core.notices.fail(error, NOT_SHARP)),
       ),
     );
     editor.onClose(
@@ -165,11 +170,12 @@ export class Preview {
   }
 
   private async sharpen(): Promise<void> {
-    try {
-      await this.editor.live.loadOriginal();
-    } catch (error) {
-      this.editor.core.notices.fail(error, 'Couldn’t show the full detail');
+    const { core, live, sourceSize } = this.editor;
+    const neededBytes = sourceSize.width * sourceSize.height * CHANNELS;
+    if (await core.services.device.isMemoryLow(neededBytes)) {
+      throw new Refusal(NOT_SHARP, 'Memory is low. Close other apps, then open this photo again.');
     }
+    await live.loadOriginal();
   }
 
   private placeAt(zoom: Zoom): Rect {
