@@ -27,6 +27,14 @@ const within = (row: Parameter): Type<number> => type.number.atLeast(row.min).at
 const sliders = <Name extends string>(table: Record<Name, Parameter>): Record<Name, Type<number>> =>
   recordOf(keysOf(table), (name) => within(table[name]));
 
+/** A slider that was added after a recipe was stored is at neutral in it. */
+const storedSliders = <Name extends string>(
+  table: Record<Name, Parameter>,
+): Type<Record<Name, number>> =>
+  type.raw(
+    recordOf(keysOf(table), (name) => within(table[name]).default(table[name].neutral)),
+  ) as Type<Record<Name, number>>;
+
 const unit = type('0 <= number <= 1');
 const extent = type('number > 0');
 const amount = within(strengthParameter);
@@ -71,20 +79,23 @@ const values = someOf({
   'texture.kind': textureKind,
 }).onUndeclaredKey('reject');
 
+const storedBasic = storedSliders(basicParameters);
 const layer = { look: values, replaced: values };
 const preset = { presetId: type('string | null'), presetStrength: amount };
 
 export const recipeSchema: Type<Recipe> = type({
   ...sections,
   ...preset,
+  basic: storedBasic,
+  effects: storedSliders(effectParameters),
   lut,
   mixer: band.array().exactlyLength(hueBands.length),
   applied: type({ ...layer, beneath: type({ ...layer, ...preset }).or('null') }).or('null'),
   selective: {
     maskId: fileName.or('null'),
     target: "'subject' | 'background'",
-    subAdjust: sections.basic,
-    otherAdjust: sections.basic,
+    subAdjust: storedBasic,
+    otherAdjust: storedBasic,
     bgRemoved: 'boolean',
     ...sliders(selectiveParameters),
   },

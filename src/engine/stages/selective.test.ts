@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { painted, renderer } from '../../../test/support/rendering';
 import { skia } from '../../../test/support/skia';
 import { defaultLimits } from '../../domain/limits';
 import type { Pixels } from '../../domain/pixels';
@@ -10,12 +11,8 @@ import { Renderer } from '../renderer';
 const size = { width: 160, height: 40 };
 const isSubject = (x: number, y: number) => Math.hypot(x - 90, y - 20) < 10;
 
-function imageOf(paint: (x: number, y: number) => number[]) {
-  const pixels = Array.from({ length: size.width * size.height }, (_, at) =>
-    paint(at % size.width, Math.floor(at / size.width)),
-  );
-  return imageFromPixels(skia, { ...size, data: Uint8Array.from(pixels.flat()) });
-}
+const imageOf = (paint: (x: number, y: number) => number[]) =>
+  imageFromPixels(skia, painted(size.width, size.height, paint));
 
 /** A red ball before blue stripes. */
 const preview = imageOf((x, y) =>
@@ -28,7 +25,6 @@ const sceneOf = (recipe: Recipe) => ({
   recipe: withSelective(recipe, { maskId: 'ball' }),
 });
 
-const renderer = new Renderer(skia, defaultLimits);
 const render = (recipe: Recipe) =>
   renderer.render(sceneOf(recipe), { size: renderer.outputSize(sceneOf(recipe)) });
 const colorsOf = ({ data }: Pixels) =>

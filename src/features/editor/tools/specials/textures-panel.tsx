@@ -27,6 +27,14 @@ const names: Record<TextureKind, string> = {
   filmBurn: 'Film Burn',
 };
 
+/** Under a texture the photo is dimmed, or a bright and busy one would hide it. */
+const dimmed: Values = {
+  'curves.luma': [
+    { x: 0, y: 0.12 },
+    { x: 1, y: 0.5 },
+  ],
+};
+
 const texture = (kind: TextureKind | null, opacity: number): Values => ({
   'texture.kind': kind,
   'texture.opacity': kind ? opacity : 0,
@@ -40,7 +48,10 @@ export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelPr
       <ChipRow>
         {[null, ...textureKinds].map((kind) => {
           const [label, selected] = [kind ? names[kind] : 'None', kind === current.kind];
-          const recipe = withValues(editor.settled, texture(kind, textureParameters.opacity.max));
+          const recipe = withValues(editor.settled, {
+            ...(kind && dimmed),
+            ...texture(kind, textureParameters.opacity.max),
+          });
           return (
             <Touchable
               key={label}
