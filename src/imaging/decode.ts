@@ -44,8 +44,11 @@ export async function decodePhoto(
   const image = await codecs.decode(withWebpExifHidden(withoutOlderSrgbTags(bytes)));
   if (!image) throw unreadablePhoto();
   const hasAlphaChannel = image.getImageInfo().alphaType !== AlphaType.Opaque;
+  const infos = new Map<string, ImageInfo>();
   const readRegion = (region: Rect): SkImage => {
-    const info = srgbInfo(skia, region, hasAlphaChannel);
+    const shape = `${region.width}×${region.height}`;
+    const info = infos.get(shape) ?? srgbInfo(skia, region, hasAlphaChannel);
+    infos.set(shape, info);
     const pixels = image.readPixels(region.x, region.y, info);
     if (!(pixels instanceof Uint8Array)) throw unreadablePhoto();
     return imageOf(skia, info, pixels);

@@ -1,11 +1,12 @@
-import { imageFromPixels } from '../engine/raster';
+import type { SkImage } from '@shopify/react-native-skia';
+import { reducedImage, reductionTo } from '../engine/reduce';
 import { allOf } from '../engine/regions';
 import type { Source } from '../engine/scene';
 import { inspectPhoto } from '../formats/photo/inspect-photo';
 import { convertPhoto } from './convert';
 import { decodePhoto } from './decode';
 import type { ImagingHost, ImagingServices } from './host';
-import { shrinkToPreview } from './prepare-photo';
+import { isSeeThrough } from './transparency';
 
 export interface OpenSource extends Source {
   readonly dispose: () => void;
@@ -30,21 +31,25 @@ export async function openPreview(
 
 /** Lends a photo that is not stored, at full resolution. */
 export async function withOpenPhoto<Result>(
-  host: ImagingHost,
+  { services }: Pick<ImagingHost, 'services'>,
   bytes: Uint8Array,
   job: (source: Source) => Promise<Result> | Result,
 ): Promise<Result> {
-  const { services } = host;
+  const { skia, limits } = services;
   const photo = await decodePhoto(services, (await convertPhoto(services, bytes)) ?? bytes);
+  let preview: SkImage | undefined;
   try {
-    const { pixels, hasAlpha } = await shrinkToPreview(host, photo, {});
-    const preview = imageFromPixels(services.skia, pixels);
-    try {
-      return await job({ size: photo.size, hasAlpha, preview, readRegion: photo.readRegion });
-    } finally {
-      preview.dispose();
-    }
+    return await job({
+      size: photo.size,
+      hasAlpha: await isSeeThrough(photo, limits, {}),
+      readRegion: photo.readRegion,
+      // Many looks never read it.
+      get preview(): SkImage {
+        return (preview ??= reducedImage(skia, photo, reductionTo(photo.size, limits.previewEdge)));
+      },
+    });
   } finally {
+    preview?.dispose();
     photo.dispose();
   }
 }

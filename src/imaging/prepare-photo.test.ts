@@ -100,9 +100,9 @@ test('a photo has alpha only if some pixel is see-through', async () => {
   expect((await sharp(preview).stats()).isOpaque).toBe(false);
 });
 
-test('a photo over the texture limit gets a preview copy of the preview size', async () => {
-  const opened = await open(await picture(300, 100).png().toBuffer());
-  expect(opened).toMatchObject({ size: { width: 300, height: 100 }, previewWidth: 48 });
+test('a large photo gets a preview copy of the preview size', async () => {
+  const opened = await open(await picture(192, 100).png().toBuffer());
+  expect(opened).toMatchObject({ size: { width: 192, height: 100 }, previewWidth: 48 });
   expect(levelsApart(opened.corners, corners)).toBeLessThan(6);
 });
 

@@ -1,13 +1,12 @@
-import type { Pixels } from '../domain/pixels';
-import { longEdge, shrinkTo, type Size } from '../domain/plane';
+import type { Size } from '../domain/plane';
 import type { Work } from '../domain/work';
+import { reducedPixels, reductionTo } from '../engine/reduce';
 import type { Encoding } from '../ports/codecs';
 import { convertPhoto } from './convert';
-import { decodePhoto, type DecodedPhoto } from './decode';
+import { decodePhoto } from './decode';
 import { encodePixels } from './encode';
 import type { ImagingHost } from './host';
-import { renderInForeground } from './in-foreground';
-import { hasTransparency } from './transparency';
+import { isSeeThrough } from './transparency';
 
 const OPAQUE_PREVIEW: Encoding = { format: 'jpeg', quality: 95 };
 const TRANSPARENT_PREVIEW: Encoding = { format: 'png' };
@@ -22,35 +21,22 @@ export interface PreparedPhoto {
   readonly converted: Uint8Array | null;
 }
 
-export async function shrinkToPreview(
-  host: ImagingHost,
-  photo: DecodedPhoto,
-  work: Work,
-): Promise<{ pixels: Pixels; hasAlpha: boolean }> {
-  const size = shrinkTo(photo.size, host.services.limits.previewEdge);
-  const pixels = await renderInForeground(host, work, (attempt) =>
-    host.renderer.shrink(photo, size, attempt),
-  );
-  return { pixels, hasAlpha: photo.hasAlphaChannel && hasTransparency(pixels) };
-}
-
 /** Makes all that is stored beside a picked photo's own bytes, or refuses the photo. */
 export async function preparePhoto(
-  host: ImagingHost,
+  { services }: Pick<ImagingHost, 'services'>,
   bytes: Uint8Array,
   work: Work = {},
 ): Promise<PreparedPhoto> {
-  const { services } = host;
   const converted = await convertPhoto(services, bytes);
   const photo = await decodePhoto(services, converted ?? bytes);
   try {
-    const itsOwnPreview = { size: photo.size, preview: converted ?? bytes, converted };
-    const isSmall = longEdge(photo.size) <= services.limits.previewEdge;
-    if (isSmall && !photo.hasAlphaChannel) return { ...itsOwnPreview, hasAlpha: false };
-    const { pixels, hasAlpha } = await shrinkToPreview(host, photo, work);
-    if (isSmall) return { ...itsOwnPreview, hasAlpha };
+    const hasAlpha = await isSeeThrough(photo, services.limits, { signal: work.signal });
+    const facts = { size: photo.size, hasAlpha, converted };
+    const reduction = reductionTo(photo.size, services.limits.previewEdge);
+    if (reduction === 1) return { ...facts, preview: converted ?? bytes };
+    const pixels = await reducedPixels(services.skia, photo, reduction, work);
     const encoding = hasAlpha ? TRANSPARENT_PREVIEW : OPAQUE_PREVIEW;
-    return { ...itsOwnPreview, hasAlpha, preview: await encodePixels(services, pixels, encoding) };
+    return { ...facts, preview: await encodePixels(services, pixels, encoding) };
   } finally {
     photo.dispose();
   }
