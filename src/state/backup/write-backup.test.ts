@@ -1,5 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   anotherPhone,
   backedUpPhone,
@@ -136,6 +137,38 @@ test('starring makes no revision, and a later write from another phone keeps the
   await second.backup.restore();
   expect(cloudEntries(first)).toMatchObject([{ ...revision, favorite: true }, { name: 'Other' }]);
   expect(second.collection.favorites).toMatchObject([{ name: 'Dusk' }]);
+});
+
+test('an edit from another phone keeps the name, and a star given here since', async () => {
+  const [first, second] = await twoPhones(['Dusk']);
+  const recipe = { effects: { grain: 30 } };
+  const [{ id }] = second.collection.custom;
+  await first.collection.setRecipe(first.collection.custom[0].id, recipe);
+  await first.wait();
+  await second.collection.setFavorite(id, true);
+  await second.backup.restore();
+  expect(second.collection.custom).toMatchObject([{ id, name: 'Dusk', recipe, favorite: true }]);
+});
+
+test('a third phone with the old preset gets both edits of it', async () => {
+  const [first, second] = await twoPhones(['Dusk']);
+  const third = await anotherPhone(first);
+  await third.backup.restore();
+  await renameFirst(first, 'First');
+  await renameFirst(second, 'Second');
+  await third.backup.restore();
+  expect(third.names()).toEqual(['First', 'Second']);
+});
+
+test('a long backup lets other work through before it ends', async () => {
+  const phone = await backedUpPhone([]);
+  await phone.save('Dusk');
+  let slowTime = 0;
+  const now = vi.spyOn(performance, 'now').mockImplementation(() => (slowTime += 10));
+  const seenByTouch = setTimeout(0).then(() => cloudNames(phone));
+  await phone.backup.setOn(true);
+  now.mockRestore();
+  expect([await seenByTouch, cloudNames(phone)]).toEqual([[], ['Dusk']]);
 });
 
 test('a deleted preset leaves the backup, and Undo puts it back', async () => {

@@ -1,10 +1,12 @@
 import { expect, test, vi } from 'vitest';
+import { picture } from '../../../test/support/photo-files';
 import { presetDraft, presetPhone, swapCube } from '../../../test/support/preset-phone';
 import { searchPresets } from '../../domain/collection/search';
 import { applyPreset, paste, setStrength, tweak } from '../../domain/recipe/applying';
 import { groups } from '../../domain/recipe/parameters';
 import { neutralRecipe } from '../../domain/recipe/recipe';
 import { pickGroups, valuesOf } from '../../domain/recipe/values';
+import { sweep } from '../../storage/sweep';
 
 const DAY = 24 * 60 * 60 * 1000;
 const swap = { name: 'Swap.cube', bytes: swapCube };
@@ -71,6 +73,7 @@ test('a deleted preset waits 30 days, and then goes with its LUT', async () => {
   clock.advance(30 * DAY - 1);
   const before = await presetPhone({ ...phone.disk, clock });
   expect([before.names(), before.collection.deleted.length]).toEqual([[], 1]);
+  await sweep(before.storage, clock.now());
   expect(await before.storage.files.list('lut')).toHaveLength(1);
 
   clock.advance(1);
@@ -162,6 +165,31 @@ test('the clipboard keeps the LUT of a preset that is gone for good', async () =
   await phone.collection.erase([preset.id]);
 
   const restarted = await presetPhone(phone.disk);
+  await sweep(restarted.storage, restarted.services.clock.now());
   expect(restarted.collection.stored.presets).toEqual([]);
   expect(await restarted.storage.files.list('lut')).toHaveLength(1);
+});
+
+test('editing a LUT preset and deleting it for good leaves a photo edited with it unchanged', async () => {
+  const phone = await presetPhone();
+  const [preset] = await phone.import(swap);
+  phone.services.photoLibrary.willPick(
+    'a.png',
+    await picture(2, 2, () => [200, 90, 40])
+      .png()
+      .toBuffer(),
+  );
+  const [id] = await phone.library.pick();
+  phone.library.change(id, applyPreset(neutralRecipe, preset));
+  await phone.library.saved();
+  await phone.collection.setRecipe(preset.id, { basic: { exposure: 2 } });
+  await phone.collection.erase([preset.id]);
+
+  const { library, renderer, scenes, services, storage } = await presetPhone(phone.disk);
+  await sweep(storage, services.clock.now());
+  const { photo, recipe } = await library.read(id);
+  const { data } = await scenes.use(photo, recipe, (scene) =>
+    renderer.render(scene, { size: photo.size }),
+  );
+  expect([...data.subarray(0, 3)]).toEqual([40, 90, 200]);
 });
