@@ -18,5 +18,6 @@ export const browserDevice: Device = {
     event === 'memoryWarning'
       ? onSignal(event, listener)
       : onVisibility(event === 'background' ? 'hidden' : 'visible', listener),
+  inForeground: () => Promise.resolve(),
   tick: () => undefined,
 };

@@ -20,6 +20,16 @@ function on(event: DeviceEvent, listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+function inForeground(): Promise<void> {
+  if (!['background', 'inactive'].includes(AppState.currentState)) return Promise.resolve();
+  return new Promise((resolve) => {
+    const stop = on('foreground', () => {
+      stop();
+      resolve();
+    });
+  });
+}
+
 export function createDevice(clock: Clock): Device {
   let warnedAt = -Infinity;
   on('memoryWarning', () => (warnedAt = clock.now()));
@@ -31,6 +41,7 @@ export function createDevice(clock: Clock): Device {
           neededBytes > (totalMemory ?? Infinity) * SAFE_SHARE_OF_MEMORY,
       ),
     on,
+    inForeground,
     tick: () => void selectionAsync(),
   };
 }

@@ -6,6 +6,8 @@ export interface Device {
   isMemoryLow(neededBytes: number): Promise<boolean>;
   /** Returns the function that stops listening. */
   on(event: DeviceEvent, listener: () => void): () => void;
+  /** Resolves once the app is on screen. Until then iOS lets it draw nothing on the GPU. */
+  inForeground(): Promise<void>;
   /** The light haptic of a control passing a detent. */
   tick(): void;
 }

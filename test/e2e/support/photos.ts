@@ -5,7 +5,7 @@ import type { Pixels, Rgb } from '../../../src/domain/pixels';
 /** `x` and `y` run 0…1; channels run 0…255. */
 type Paint = (x: number, y: number) => Rgb | readonly [...Rgb, alpha: number];
 
-export const colorRamps: Paint = (x, y) => [40 + 180 * x, 60 + 140 * y, 200 - 150 * x];
+const colorRamps: Paint = (x, y) => [40 + 180 * x, 60 + 140 * y, 200 - 150 * x];
 
 /** A file for a picker. Its name says whether it is a PNG or a JPEG. */
 export async function paintedPhoto(name: string, paint = colorRamps, width = 600, height = 400) {
