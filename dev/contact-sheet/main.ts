@@ -2,10 +2,12 @@ import { mkdir } from 'node:fs/promises';
 import { join, parse, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
+import { builtInPresets } from '../../src/domain/built-ins';
 import { exampleNames } from '../../src/domain/example-names';
 import { runCommand } from '../command';
 import { withHeadlessRender, type HeadlessRender } from '../render/headless-render';
 import { layOut, type Row } from './lay-out';
+import { mostAlike } from './most-alike';
 import { sheets, type Treatment } from './sheets';
 import { skinChart } from './skin-chart';
 
@@ -57,14 +59,17 @@ runCommand(async (args, folder) => {
   const examples = exampleNames.map((name) => join(__dirname, `../../assets/examples/${name}.jpg`));
   const originals = await originalsOf([...examples, ...morePhotos], Number(values.height), out);
 
+  const allRows: Row[] = [];
   await withHeadlessRender({}, async (render) => {
     for (const name of values.sheet) {
-      const rows = [originals];
-      for (const treatment of sheets[name])
-        rows.push(await rowOf(render, treatment, originals, out));
+      const rows: Row[] = [];
+      for (const row of sheets[name]) rows.push(await rowOf(render, row, originals, out));
       const sheet = join(out, `${name}.jpg`);
-      await layOut(rows, sheet);
+      await layOut([originals, ...rows], sheet);
       console.log(sheet);
+      allRows.push(...rows);
     }
   });
+  const isLook = ({ name }: Row): boolean => builtInPresets.some((look) => look.name === name);
+  if (allRows.some(isLook)) console.log(await mostAlike([originals, ...allRows.filter(isLook)]));
 });

@@ -1,5 +1,13 @@
 import { expect, test } from 'vitest';
-import { edited, largestDifference, levelsAt, painted } from '../../../test/support/rendering';
+import {
+  edited,
+  largestDifference,
+  levelsAt,
+  painted,
+  recipeWith,
+  renderer,
+  sourceOf,
+} from '../../../test/support/rendering';
 import type { Pixels } from '../../domain/pixels';
 
 const blurred = (photo: Pixels, angle: number, amount = 100) =>
@@ -9,7 +17,7 @@ test.each([
   [50, 12],
   [100, 24],
 ])(
-  'at %d, a line one pixel wide becomes one unbroken streak of %d pixels, with no ghosts',
+  'at %d, a line one pixel wide becomes one even streak of %d pixels, with no ghosts',
   (amount, length) => {
     const pixels = blurred(
       painted(200, 200, (x) => (x === 100 ? 255 : 0)),
@@ -21,14 +29,15 @@ test.each([
     expect(Math.abs(row.filter((level) => level > peak / 2).length - length)).toBeLessThanOrEqual(
       1,
     );
-    expect(Math.min(...row.slice(102 - length / 2, 99 + length / 2))).toBeGreaterThan(0.65 * peak);
+    expect(Math.min(...row.slice(104 - length / 2, 97 + length / 2))).toBeGreaterThan(0.85 * peak);
   },
 );
 
-test('the angle runs counterclockwise from level', () => {
-  const dot = painted(80, 80, (x, y) => (x === 40 && y === 40 ? 255 : 0));
+test('the angle turns the streak counterclockwise from level, and keeps its length', () => {
+  const dot = painted(150, 150, (x, y) => (Math.hypot(x - 40, y - 40) <= 1 ? 255 : 0));
   const pixels = blurred(dot, 45);
   expect(levelsAt(pixels, 43, 37)[0]).toBeGreaterThan(10);
+  expect(levelsAt(pixels, 49, 31)[0]).toBeLessThan(levelsAt(pixels, 43, 37)[0] / 4);
   expect(levelsAt(pixels, 43, 43)[0]).toBe(0);
 });
 
@@ -46,4 +55,28 @@ test('a cut-out streaks into the transparency in its own color', () => {
   expect(red).toBeGreaterThan(214);
   expect(blue).toBeLessThan(46);
   expect(levelsAt(pixels, 60, 40)).toEqual([0, 0, 0, 0]);
+});
+
+test.each([0, 90, 180, 270])('at %d°, lines that run with the motion stay sharp', (angle) => {
+  const lines = painted(60, 60, (x, y) => ((angle % 180 === 0 ? y : x) % 2) * 255);
+  expect(largestDifference(blurred(lines, angle), lines)).toBeLessThanOrEqual(1);
+});
+
+test.each([35, 115])('at %d°, a tile comes out as it does in the whole picture', (angle) => {
+  const photo = painted(120, 110, (x, y) => (x * y * 37) % 256);
+  const scene = {
+    source: sourceOf(photo),
+    recipe: recipeWith({ 'motionBlur.amount': 100, 'motionBlur.angle': angle }),
+  };
+  const tile = renderer.render(scene, {
+    size: scene.source.size,
+    region: { x: 41, y: 37, width: 30, height: 30 },
+  });
+  const whole = blurred(photo, angle);
+  expect(
+    largestDifference(
+      tile,
+      painted(30, 30, (x, y) => levelsAt(whole, x + 41, y + 37)),
+    ),
+  ).toBeLessThanOrEqual(1);
 });

@@ -22,7 +22,7 @@ export const filmBurn: Texture = {
       band *= smoothstep(-1.3, 1.0, across.y + billow) * (0.42 + 0.14 * streaks);
 
       float ember = 1.7 * exp(billow - length((across - float2(-1.1, 1.1)) * float2(4.7, 2.5)));
-      float grain = 1.0 + 0.18 * bumps(spot, 520.0).z;
+      float grain = 1.0 + 0.07 * bumps(spot, 560.0).z + 0.2 * bumps(spot, 1300.0).z;
       float3 fog = $fog((flare + band + ember) * grain);
       return float4(fog, fog.r);
     }

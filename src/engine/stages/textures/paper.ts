@@ -5,7 +5,7 @@ export const paper: Texture = {
   luminous: 0,
   sksl: `
     const float3 $STOCK = float3(1.0, 0.95, 0.83);
-    const float3 $HUSK = float3(0.36, 0.27, 0.17);
+    const float3 $HUSK = float3(0.42, 0.3, 0.16);
     const float3 $SHADE = float3(0.32, 0.2, 0.0);
 
     // The light on a sheet that was crumpled and smoothed out. Each set of folds kinks the next.
@@ -37,11 +37,12 @@ export const paper: Texture = {
                    + 0.22 * strands(kinked, Scatter(37.0, 1.0, 2.0), 0.00035, 1.0)
                    + 0.25 * strands(kinked, Scatter(21.0, 0.9, 3.0), 0.0004, 1.1)
                    + 0.3 * strands(kinked, Scatter(9.0, 0.6, 4.0), 0.0007, 1.2);
-      float husks = 0.4 * strands(kinked, Scatter(25.0, 0.3, 5.0), 0.00035, 1.4)
+      float husks = 0.24 * strands(kinked, Scatter(23.0, 0.3, 5.0), 0.0003, 0.7)
+                  + 0.14 * strands(kinked, Scatter(61.0, 0.8, 7.0), 0.00022, 0.8)
                   + 0.6 * specks(spot, Scatter(24.0, 0.3, 6.0), 0.0016);
 
       sheet = coat(sheet, $STOCK, 0.11 + 0.02 * pulp.z + 0.05 * swell + 0.032 * light + fibers * (0.85 + 0.2 * light));
-      sheet = coat(sheet, $HUSK, husks);
+      sheet = coat(sheet, $HUSK, husks * (1.0 + 0.4 * light));
       return coat(sheet, $SHADE, 0.06 - 0.028 * light - 0.055 * swell);
     }
   `,
