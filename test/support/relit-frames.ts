@@ -47,6 +47,13 @@ export const pngOf = async (pixels: Pixels) =>
 export const shrunk = (pixels: Pixels, edge: number) =>
   pixelsOf(rawOf(pixels).resize(edge, edge, { fit: 'inside', kernel: 'linear' }));
 
+/** One pixel in 101: enough for a mean ΔE, and unlike shrinking, it averages no error away. */
+export function thinned({ width, height, data }: Pixels): Pixels {
+  const count = Math.floor((width * height) / 101);
+  const kept = Uint8Array.from({ length: count * 4 }, (_, at) => data[(at >> 2) * 404 + (at & 3)]);
+  return { width: count, height: 1, data: kept };
+}
+
 /** Evenly spread over −1…1, and unrelated between two primes. */
 const scatter = (index: number, prime: number) => 2 * (((index + 1) * Math.sqrt(prime)) % 1) - 1;
 

@@ -30,10 +30,10 @@ export const EditTile = observer(function EditTile({
 }: Props): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const { library } = useApp();
+  const { library, services } = useApp();
   const isEditorOpening = library.picker.progress?.total === 1;
   const problem = library.problemOf(edit.id);
-  const caption = problem?.message ?? formatDay(edit.updatedAt);
+  const caption = problem?.message ?? formatDay(edit.updatedAt, services.clock.now());
   const isSelected = selection.has(edit.id);
 
   const press = (): void => {

@@ -1,7 +1,8 @@
-const dayFormat = new Intl.DateTimeFormat(undefined, {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-});
+const day = { month: 'short', day: 'numeric' } as const;
+const thisYear = new Intl.DateTimeFormat(undefined, day);
+const anyYear = new Intl.DateTimeFormat(undefined, { ...day, year: 'numeric' });
 
-export const formatDay = (time: number): string => dayFormat.format(time);
+const yearOf = (time: number): number => new Date(time).getFullYear();
+
+export const formatDay = (time: number, now: number): string =>
+  (yearOf(time) === yearOf(now) ? thisYear : anyYear).format(time);

@@ -130,7 +130,7 @@ export class Library {
 
   async duplicate(id: string): Promise<string> {
     await this.saved();
-    return this.insert(await this.read(id));
+    return this.insert(await this.open(id));
   }
 
   /** Offers Undo. Deleting several is a batch, whose Undo outlives a restart. */
@@ -161,11 +161,11 @@ export class Library {
 }
 
 export async function openLibrary(core: Core): Promise<Library> {
-  const { photoLibrary } = core.services;
+  const { photoLibrary, clock } = core.services;
   const database = { run: core.storage.query };
   const [edits, lastBatch, access, interrupted] = await Promise.all([
     listEdits(database),
-    readBatchLabel(database),
+    readBatchLabel(database, clock.now()),
     photoLibrary.access(),
     photoLibrary.interruptedPick(),
   ]);

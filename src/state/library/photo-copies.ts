@@ -40,7 +40,9 @@ export class PhotoCopies {
   async ensure({ photo, assetId }: EditSummary): Promise<boolean> {
     const { services, storage } = this.core;
     if (await storage.files.has('photo', photo.hash)) return true;
-    const fetched = assetId === null ? null : await services.photoLibrary.fetch(assetId);
+    if (assetId === null) return false;
+    // Whatever the cause, the user's way forward is the same: Find photos.
+    const fetched = await services.photoLibrary.fetch(assetId).catch(() => null);
     return fetched !== null && (await this.relink(fetched)) === photo.hash;
   }
 

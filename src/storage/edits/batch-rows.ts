@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { BatchStep } from '../../domain/batch';
+import { BATCH_UNDO_TIME, type BatchStep } from '../../domain/batch';
 import type { Database, Row } from '../../ports/database';
 import { storedRecipe } from './edit-schema';
 
@@ -14,8 +14,8 @@ export function stepOf({ editId, recipeBefore, recipeAfter }: Row): BatchStep | 
   return { id, change: { before, after } };
 }
 
-export async function readBatchLabel(database: Database): Promise<string | null> {
-  const rows = await database.run('SELECT label FROM lastBatch');
+export async function readBatchLabel(database: Database, now: number): Promise<string | null> {
+  const rows = await database.run('SELECT label FROM lastBatch WHERE expiresAt > ?', [now]);
   return rows.find((row) => labelRow.allows(row))?.label ?? null;
 }
 
@@ -36,7 +36,10 @@ export async function replaceBatch(
   now: number,
 ): Promise<void> {
   await clearBatch(database);
-  await database.run('INSERT INTO lastBatch (label, madeAt) VALUES (?, ?)', [label, now]);
+  await database.run('INSERT INTO lastBatch (label, expiresAt) VALUES (?, ?)', [
+    label,
+    now + BATCH_UNDO_TIME,
+  ]);
   for (const { id, change } of steps) {
     await database.run(
       'INSERT INTO batchSteps (editId, recipeBefore, recipeAfter) VALUES (?, ?, ?)',

@@ -5,7 +5,7 @@ import type { Row, SqlValue } from '../../ports/database';
 
 export const storedRecipe = type('string.json.parse').to(recipeSchema);
 
-export const editRow = type({
+const editRow = type({
   id: 'string',
   name: 'string',
   photoHash: 'string.hex',

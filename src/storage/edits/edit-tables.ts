@@ -1,12 +1,10 @@
-import { type } from 'arktype';
-import { BATCH_UNDO_TIME } from '../../domain/batch';
 import type { Database } from '../../ports/database';
 import type { SweptTable } from '../swept-table';
 import { stepOf } from './batch-rows';
-import { editRow, storedRecipe } from './edit-schema';
+import { editOf } from './edit-schema';
 
 async function eraseExpiredBatch(database: Database, now: number): Promise<void> {
-  await database.run('DELETE FROM lastBatch WHERE madeAt <= ?', [now - BATCH_UNDO_TIME]);
+  await database.run('DELETE FROM lastBatch WHERE expiresAt <= ?', [now]);
   await database.run('DELETE FROM batchSteps WHERE NOT EXISTS (SELECT 1 FROM lastBatch)');
 }
 
@@ -20,6 +18,9 @@ async function eraseDeletedEdits(database: Database): Promise<void> {
 
 export const editTables: readonly SweptTable[] = [
   { name: 'batchSteps', expire: eraseExpiredBatch, isReadable: (row) => stepOf(row) !== null },
-  { name: 'edits', expire: eraseDeletedEdits, isReadable: (row) => editRow.allows(row) },
-  { name: 'recipes', isReadable: (row) => !(storedRecipe(row.recipe) instanceof type.errors) },
+  {
+    name: 'edits LEFT JOIN recipes ON editId = id',
+    expire: eraseDeletedEdits,
+    isReadable: (row) => editOf(row) !== null,
+  },
 ];

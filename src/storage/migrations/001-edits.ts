@@ -32,7 +32,7 @@ export const editsMigration: readonly string[] = [
 
   `CREATE TABLE lastBatch (
     label TEXT NOT NULL,
-    madeAt INTEGER NOT NULL
+    expiresAt INTEGER NOT NULL
   ) STRICT`,
 
   // Both recipes are null for an edit that the batch deleted.
