@@ -62,10 +62,10 @@ function touchedPaths({ touched, recipe }: Scene): string[] {
 /** Plans each stage once, and only when it is asked for. */
 function pipelineOf(scene: Scene, size: Size, proxies: (edge: number) => Pipeline): Pipeline {
   const { toSource } = framingOf(scene);
-  const unedited = croppedPhoto(scene.source, toSource, size);
   const touched = touchedPaths(scene);
   const isTouched = (path: string): boolean =>
     touched.some((control) => `${control}.`.startsWith(`${path}.`));
+  const unedited = croppedPhoto(scene.source, toSource, size, isTouched('crop'));
   const isDragging = touched.length > 0 && !isTouched('crop');
   const uneditedProxy = (edge: number): Pass => proxies(edge)(0);
   const context = { ...scene, size, toSource, unedited, uneditedProxy, isTouched, isDragging };

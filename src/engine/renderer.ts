@@ -1,5 +1,4 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { neutralRecipe } from '../domain/recipe/recipe';
 import type { Pixels, Rgb } from '../domain/pixels';
 import type { Rect, Size } from '../domain/plane';
 import type { Work } from '../domain/work';
@@ -9,9 +8,8 @@ import { Painter, type RenderLimits } from './painter';
 import { outputSizeOf, planOf, type Layout, type Plan } from './plan';
 import { pixelsInTiles } from './raster';
 import { allOf, tilesOf } from './regions';
-import type { Original, Scene } from './scene';
+import type { Scene } from './scene';
 import { AlphaType, type SkiaApi } from './skia';
-import { reducedImage } from './reduce';
 
 /** An export of more tiles than this repays compiling a shader with its own numbers in it. */
 const TILES_WORTH_A_SHADER = 6;
@@ -36,7 +34,7 @@ export class Renderer {
   private readonly painter: Painter;
 
   constructor(
-    private readonly skia: SkiaApi,
+    skia: SkiaApi,
     private readonly limits: RenderLimits,
   ) {
     this.painter = new Painter(skia, limits);
@@ -72,11 +70,6 @@ export class Renderer {
     // A smaller export reads several pixels of the source for each of its own.
     const edge = size.width < outputSizeOf(scene).width ? Math.ceil(tileEdge / 2) : tileEdge;
     return pixelsInTiles(size, edge, work, (tile) => this.pixelsOf({ ...plan, pass }, tile));
-  }
-
-  shrink(original: Original, size: Size, work: Work): Promise<Pixels> {
-    const source = { ...original, hasAlpha: true, preview: reducedImage(this.skia, original, 64) };
-    return this.renderInTiles({ source, recipe: neutralRecipe }, size, work);
   }
 
   /** For a picture that no recipe describes, such as a mask. The pixels are premultiplied. */

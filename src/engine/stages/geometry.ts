@@ -11,7 +11,7 @@ import type { Original, Source } from '../scene';
 const LEAST_PREVIEW_DENSITY = 1.5;
 /** Past this a cubic skips pixels, and fine patterns alias. */
 const MOST_CUBIC_DENSITY = 1.2;
-/** Past this the four samples of `SHRINK` leave gaps. */
+/** Past this the samples of `SHRINK` leave gaps. */
 const MOST_SHRINK_DENSITY = 2.4;
 /** In pixels. A frame that is this close to the source's grid is copied, not resampled. */
 const GRID_TOLERANCE = 0.01;
@@ -24,25 +24,29 @@ const COPY = `
   }
 `;
 
+/** The mean over the pixel, less a little of the ring round it: nearly a Lanczos filter. */
 const SHRINK = `
-  const float $spread = 0.27;
+  float4 $ringOf(float2 middle, float2 spoke) {
+    float2 turned = float2(-spoke.y, spoke.x);
+    return 0.25 * ($photo.eval(middle + spoke) + $photo.eval(middle - spoke)
+                 + $photo.eval(middle + turned) + $photo.eval(middle - turned));
+  }
 
   float4 $apply(float4 color, Place at) {
-    float4 sum = $photo.eval(at.pixel + float2(-$spread, -$spread))
-               + $photo.eval(at.pixel + float2($spread, -$spread))
-               + $photo.eval(at.pixel + float2(-$spread, $spread))
-               + $photo.eval(at.pixel + float2($spread, $spread));
-    return unpremultiplied(sum / 4.0);
+    float4 inner = $ringOf(at.pixel, float2(0.27, 0.27));
+    float4 outer = $ringOf(at.pixel, float2(1.3, 0.0));
+    return unpremultiplied(inner + 0.22 * (inner - outer));
   }
 `;
 
 export const copyStep = (photo: Input): Step => ({ name: 'copy', sksl: COPY, samples: { photo } });
 
+/** The original is read a piece at a time. The preview and its halves are kept whole. */
 const through = (layer: Layer, matrix: Matrix, filter: Input['filter']): Input => ({
   layer,
   matrix,
   filter,
-  reach: { x: 0, y: 0 },
+  reach: layer.kind === 'generated' ? { x: 0, y: 0 } : undefined,
 });
 
 /** The greatest anywhere in the frame: perspective packs the far edge more tightly. */
@@ -69,13 +73,14 @@ function halved(layer: Layer): Layer {
 }
 
 /** Resampling is a pass of its own, so that it is done once and not in every frame of a drag. */
-function resampled(layer: Layer, matrix: Matrix, size: Size): Input {
+function resampled(layer: Layer, matrix: Matrix, size: Size, isMoving: boolean = false): Input {
   const snapped = snappedToGrid(matrix, size);
   if (snapped) return through(layer, snapped, 'nearest');
   const density = densityOf(matrix, size);
   if (density > MOST_SHRINK_DENSITY) {
-    return resampled(halved(layer), chain(matrix, scaling(0.5, 0.5)), size);
+    return resampled(halved(layer), chain(matrix, scaling(0.5, 0.5)), size, isMoving);
   }
+  if (isMoving) return through(layer, matrix, 'linear');
   const step =
     density > MOST_CUBIC_DENSITY
       ? { name: 'shrink', sksl: SHRINK, inputs: { photo: through(layer, matrix, 'linear') } }
@@ -96,8 +101,16 @@ function croppedOriginal(original: Original, toOriginal: Matrix, size: Size): In
   return resampled(layer, chain(toOriginal, scaling(1 / factor, 1 / factor)), size);
 }
 
-/** The cropped frame at `size`: from the preview copy where that is fine enough. */
-export function croppedPhoto(source: Source, toSource: Matrix, size: Size): Input {
+/**
+ * The cropped frame at `size`: from the preview copy where that is fine enough. While the crop
+ * `isMoving`, no frame is seen twice, and one sample for each pixel has to do.
+ */
+export function croppedPhoto(
+  source: Source,
+  toSource: Matrix,
+  size: Size,
+  isMoving: boolean,
+): Input {
   const toPixelsOf = ({ width, height }: Size): Matrix =>
     chain(scaling(1 / size.width, 1 / size.height), toSource, scaling(width, height));
   const isCoarse = (copy: Size): boolean =>
@@ -108,5 +121,5 @@ export function croppedPhoto(source: Source, toSource: Matrix, size: Size): Inpu
     return croppedOriginal({ size: source.size, readRegion }, toPixelsOf(source.size), size);
   }
   const preview = bitmapOf(source.preview);
-  return resampled(preview, toPixelsOf(preview.size), size);
+  return resampled(preview, toPixelsOf(preview.size), size, isMoving);
 }
