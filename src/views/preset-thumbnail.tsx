@@ -23,6 +23,8 @@ interface RecipeThumbnailProps {
   readonly size: Size;
   /** For what is too fine to see in the whole picture, such as dust. */
   readonly zoom?: number;
+  /** Shows until the first picture is ready. */
+  readonly placeholder?: ReactElement;
 }
 
 /** A photo under a recipe. The last picture stays up until the next is ready. */
@@ -31,6 +33,7 @@ export function RecipeThumbnail({
   recipe,
   size,
   zoom = 1,
+  placeholder,
 }: RecipeThumbnailProps): ReactElement {
   const styles = useStyles();
   const { thumbnails } = useApp().editing;
@@ -42,6 +45,7 @@ export function RecipeThumbnail({
   useEffect(() => request(), [key]);
   return (
     <View aria-hidden style={[styles.frame, size]}>
+      {uri === undefined && placeholder}
       {uri === null && <Icon icon={ImageOff} tone="muted" />}
       {uri ? <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} /> : null}
     </View>

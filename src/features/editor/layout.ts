@@ -9,7 +9,7 @@ export const TAB_RAIL_WIDTH = 76;
 const TABLET = { width: 700, height: 560 };
 const PHOTO_SHARE = 0.52;
 const PANEL_HEIGHT = { least: 176, most: 252 };
-const PANEL_WIDTH = { least: 280, most: 360, share: 0.36 };
+const PANEL_WIDTH = { least: 312, most: 360, share: 0.36 };
 
 /** A tablet or a desktop window: the panel beside the photo has height to spare. */
 export const isRoomy = ({ width, height }: Size): boolean =>

@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   name: { flex: 1 },
+  // With no room for it, the name is still the screen's heading for a screen reader.
   spoken: { color: 'transparent', userSelect: 'none' },
 });

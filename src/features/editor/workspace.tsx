@@ -32,24 +32,30 @@ export const Workspace = observer(function Workspace({ editor }: PanelProps): Re
   const insets = useSafeAreaInsets();
   const isInSeries = computed(() => library.seriesOf(id).length > 1).get();
   const takenHeight = insets.top + insets.bottom + (isInSeries ? FILMSTRIP_HEIGHT : 0);
-  const { isBeside, ...panelSize } = layOutPanel(useWindowDimensions(), takenHeight);
+  const window = useWindowDimensions();
+  const { isBeside, ...panelSize } = layOutPanel(window, takenHeight);
+  const hasRail = window.width > window.height;
   const aboveHomeBar = { paddingBottom: insets.bottom };
+  const tabs = (
+    <ToolTabs editor={editor} tools={tools} open={tool} onOpen={setTool} upright={hasRail} />
+  );
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <TopBar preview={preview} />
       <View style={[styles.fill, isBeside && styles.row]}>
-        <View style={[styles.fill, isBeside && aboveHomeBar]}>
+        <View style={[styles.fill, hasRail && aboveHomeBar]}>
           <PhotoStage preview={preview} tool={tool} />
-          {isInSeries && <Filmstrip editId={id} />}
+          {isInSeries && <Filmstrip editor={editor} />}
         </View>
-        <View style={[styles.controls, isBeside && styles.beside, aboveHomeBar]}>
+        <View style={[styles.controls, isBeside && styles.beside, hasRail && aboveHomeBar]}>
           <View style={panelSize}>
             <ToolPanel editor={editor} tool={tool} />
           </View>
-          <ToolTabs editor={editor} tools={tools} open={tool} onOpen={setTool} upright={isBeside} />
+          {hasRail && tabs}
         </View>
       </View>
+      {!hasRail && <View style={[styles.controls, aboveHomeBar]}>{tabs}</View>}
     </SafeAreaView>
   );
 });

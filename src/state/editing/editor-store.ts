@@ -2,6 +2,7 @@ import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { Size } from '../../domain/plane';
 import { tweak } from '../../domain/recipe/applying';
 import type { Recipe, Values } from '../../domain/recipe/recipe';
+import type { Renderer } from '../../engine/renderer';
 import type { Control, Scene } from '../../engine/scene';
 import type { Core } from '../core';
 import type { SceneLease } from '../scenes/scenes';
@@ -89,6 +90,15 @@ export class EditorStore {
   /** Sets values by hand, so that the preset's strength no longer moves them. */
   set(values: Values): void {
     this.change((recipe) => tweak(recipe, values));
+  }
+
+  /** Sets values that are read off the picture, as Auto and the eyedropper do. */
+  setMetered(meter: (renderer: Renderer, scene: Scene) => Values): void {
+    try {
+      if (this.scene) this.set(meter(this.core.renderer, this.scene));
+    } catch (error) {
+      this.core.notices.fail(error, 'Couldn’t measure this photo');
+    }
   }
 
   /** Naming the control readies its shader now, before the finger moves. */

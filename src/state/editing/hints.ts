@@ -3,7 +3,7 @@ import { action, makeObservable, observableRef } from 'mobx';
 import type { Core } from '../core';
 import { defineSetting } from '../settings/setting';
 
-export const HINT_TIME = 5000;
+const HINT_TIME = 5000;
 
 const hintTexts = {
   compare: 'Hold the photo to see the original',

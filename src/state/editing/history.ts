@@ -1,6 +1,6 @@
 import { action, compareStructural, computed, makeObservable, observableRef } from 'mobx';
 
-export const UNDO_STEPS = 50;
+const UNDO_STEPS = 50;
 
 /** A value, with the steps that led to it and those that were undone. */
 export class History<Value> {

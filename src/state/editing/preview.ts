@@ -130,6 +130,7 @@ export class Preview {
   frame(box: Size, framing: Framing): void {
     this.box = box;
     this.framing = framing;
+    this.showsOriginal = false;
     if (!this.canZoom) this.zoom = this.restingZoom = fitted;
   }
 

@@ -8,7 +8,7 @@ import type { Core } from '../core';
 import { keyOfPhoto, openPhoto, type Photo } from './photo';
 
 /** Milliseconds before the first thumbnail after a change, so that the preview is drawn first. */
-export const HEAD_START = 50;
+const HEAD_START = 50;
 /** At about 25 KB each. */
 const MOST_KEPT = 150;
 const OPAQUE: Encoding = { format: 'jpeg', quality: 88 };

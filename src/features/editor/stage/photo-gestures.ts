@@ -22,6 +22,7 @@ export class PhotoGestures {
   private pinch: Pinch | null = null;
   /** Lasts until the next touch begins, since a tap is recognized only after its finger lifts. */
   private isTaken = false;
+  private isFingerDown = false;
 
   constructor(private readonly preview: Preview) {
     this.gesture = Gesture.Simultaneous(
@@ -46,6 +47,7 @@ export class PhotoGestures {
       .onBegin(({ x, y }) => {
         this.drag = this.overlay?.drag?.({ x, y }) ?? null;
         this.isTaken = this.drag !== null;
+        this.isFingerDown = true;
       })
       .onTouchesDown(({ numberOfTouches }) => {
         if (numberOfTouches > 1) this.endDrag(true);
@@ -55,6 +57,7 @@ export class PhotoGestures {
         else if (!this.pinch) this.preview.panBy({ x: changeX, y: changeY });
       })
       .onFinalize(({ state }) => {
+        this.isFingerDown = false;
         this.endDrag(state === State.CANCELLED);
         this.preview.rest();
         this.preview.showOriginal(false);
@@ -73,6 +76,8 @@ export class PhotoGestures {
       .onFinalize(() => {
         this.pinch?.end();
         this.pinch = null;
+        // A trackpad pinches with no finger on the screen.
+        if (!this.isFingerDown) this.preview.rest();
       });
   }
 

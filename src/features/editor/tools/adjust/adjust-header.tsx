@@ -11,7 +11,7 @@ import type { PanelProps } from '../../tool';
 import { eyedropperOf, histogramSetting } from './switches';
 
 export const AdjustHeader = observer(function AdjustHeader({ editor }: PanelProps): ReactElement {
-  const { renderer, settings, notices } = editor.core;
+  const { settings, notices } = editor.core;
   const eyedropper = eyedropperOf(editor);
   const showsHistogram = settings.get(histogramSetting);
   const switchHistogram = (): Promise<void> =>
@@ -20,12 +20,8 @@ export const AdjustHeader = observer(function AdjustHeader({ editor }: PanelProp
       .catch((error: unknown) => notices.fail(error, 'Couldn’t switch the histogram'));
   return (
     <ChipRow>
-      <Chip
-        label="Auto"
-        icon={WandSparkles}
-        onPress={() => editor.scene && editor.set(meterLight(renderer, editor.scene))}
-      />
-      <Chip
+      <Chip label="Auto" icon={WandSparkles} onPress={() => editor.setMetered(meterLight)} />
+      <IconButton
         label="White balance"
         icon={Pipette}
         selected={eyedropper.get()}

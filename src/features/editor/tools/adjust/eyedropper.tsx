@@ -20,9 +20,10 @@ export function Eyedropper({ editor, photo }: OverlayProps): ReactElement {
   const [finger, setFinger] = useState<Point | null>(null);
 
   const move = (point: Point): void => {
-    if (!editor.scene) return;
     const spot = { x: (point.x - photo.x) / photo.width, y: (point.y - photo.y) / photo.height };
-    editor.set(meterWhite(editor.core.renderer, editor.scene, spot, longEdge(photo) / PATCH));
+    editor.setMetered((renderer, scene) =>
+      meterWhite(renderer, scene, spot, longEdge(photo) / PATCH),
+    );
     setFinger(point);
   };
   const end = (interrupted: boolean): void => {

@@ -79,6 +79,7 @@ export const PresetTile = observer(function PresetTile({
           variant="caption"
           tone={isChosen ? 'accent' : 'text'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={styles.name}
         >
           {name}

@@ -39,7 +39,7 @@ export const PresetsPanel = observer(function PresetsPanel({ editor }: PanelProp
       </View>
       <View style={styles.footer}>
         {tappedAgain === null ? (
-          <ShelfActions editor={editor} />
+          <ShelfActions editor={editor} width={box.width} />
         ) : (
           <StrengthRow editor={editor} onDone={() => setTappedAgain(null)} />
         )}

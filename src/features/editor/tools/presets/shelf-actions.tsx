@@ -11,10 +11,17 @@ import { startImport } from '../../../../views/start-import';
 import { openPresetPreview, openSavePreset } from '../../links';
 import type { PanelProps } from '../../tool';
 
-export const ShelfActions = observer(function ShelfActions({ editor }: PanelProps): ReactElement {
+/** Points. With less, the star is left to Preset Preview. */
+const ROOM_FOR_ALL = 352;
+
+export const ShelfActions = observer(function ShelfActions({
+  editor,
+  width,
+}: PanelProps & { readonly width: number }): ReactElement {
   const { collection, editing, importing } = useApp();
   const { kind, presets } = editing.shelves.open;
   const isOwnShelf = kind === 'mine' || kind === 'pack';
+  const hasRoomForStar = !isOwnShelf || width >= ROOM_FOR_ALL;
   const applied = collection.find(editor.settled.presetId ?? '');
   const described = applied ?? presets.at(0);
   return (
@@ -26,7 +33,7 @@ export const ShelfActions = observer(function ShelfActions({ editor }: PanelProp
           {isOwnShelf && <Chip label="Manage" onPress={() => router.navigate('/my-presets')} />}
         </ChipRow>
       </View>
-      {applied && <FavoriteButton presetId={applied.id} />}
+      {applied && hasRoomForStar && <FavoriteButton presetId={applied.id} />}
       {described && (
         <IconButton
           label="Preset info"
