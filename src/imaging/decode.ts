@@ -3,15 +3,19 @@ import type { Rect, Size } from '../domain/plane';
 import { imageOf } from '../engine/raster';
 import type { Original } from '../engine/scene';
 import { AlphaType, type SkiaApi } from '../engine/skia';
-import { readOrientation, UPRIGHT } from '../formats/exif/read-metadata';
+import { readOrientation } from '../formats/exif/read-metadata';
 import { unreadablePhoto } from '../formats/photo/inspect-photo';
-import { isJpeg } from '../formats/photo/jpeg';
+import { withJpegExifHidden } from '../formats/photo/jpeg';
 import { emptySrgbPng, withoutOlderSrgbTags } from '../formats/photo/png';
 import { withWebpExifHidden } from '../formats/photo/webp';
 import type { ImagingServices } from './host';
-import { upright } from './upright';
+import { uprightPhoto } from './upright';
 
 export interface DecodedPhoto extends Original {
+  /** Before the turn. A smaller copy is quicker made from this and turned afterwards. */
+  readonly stored: Original;
+  /** As EXIF numbers them. */
+  readonly orientation: number;
   /** A screenshot has the channel too, with every pixel opaque. */
   readonly hasAlphaChannel: boolean;
   readonly dispose: () => void;
@@ -31,6 +35,10 @@ function srgbInfo(skia: SkiaApi, size: Size, hasAlpha: boolean): ImageInfo {
   return info;
 }
 
+/** Skia must not turn a photo: it turns only some formats, and takes a second copy to do it. */
+const forSkia = (bytes: Uint8Array): Uint8Array =>
+  withJpegExifHidden(withWebpExifHidden(withoutOlderSrgbTags(bytes)));
+
 /**
  * The one place where a photo's bytes become upright sRGB pixels, which define source coordinates.
  * Colors are converted a region at a time, so that memory never holds a second copy of the photo.
@@ -39,9 +47,8 @@ export async function decodePhoto(
   { skia, codecs }: ImagingServices,
   bytes: Uint8Array,
 ): Promise<DecodedPhoto> {
-  // Skia turns every JPEG, no PNG and only some WebPs, so we turn all but the JPEGs.
-  const orientation = isJpeg(bytes) ? UPRIGHT : readOrientation(bytes);
-  const image = await codecs.decode(withWebpExifHidden(withoutOlderSrgbTags(bytes)));
+  const orientation = readOrientation(bytes);
+  const image = await codecs.decode(forSkia(bytes));
   if (!image) throw unreadablePhoto();
   const hasAlphaChannel = image.getImageInfo().alphaType !== AlphaType.Opaque;
   const infos = new Map<string, ImageInfo>();
@@ -54,6 +61,7 @@ export async function decodePhoto(
     return imageOf(skia, info, pixels);
   };
   const size = { width: image.width(), height: image.height() };
-  const original = upright(skia, { size, readRegion }, orientation);
-  return { ...original, hasAlphaChannel, dispose: () => image.dispose() };
+  const stored = { size, readRegion };
+  const upright = uprightPhoto(skia, stored, orientation);
+  return { ...upright, stored, orientation, hasAlphaChannel, dispose: () => image.dispose() };
 }

@@ -36,6 +36,18 @@ test.each([
   expect(await pixelsOf(await exported(file, { format: 'png' }))).toEqual(await pixelsOf(file));
 });
 
+test.each([2, 3, 4, 5, 6, 7, 8])(
+  'orientation %i is exported upright, pixel for pixel',
+  async (orientation) => {
+    const file = await picture(45, 37, speckles).withMetadata({ orientation }).png().toBuffer();
+    const wanted = await sharp(file).autoOrient().raw().toBuffer();
+    const found = await pixelsOf(await exported(file, { format: 'png' }));
+    expect(Math.max(...found.map((level, at) => Math.abs(level - wanted[at])))).toBeLessThanOrEqual(
+      1,
+    );
+  },
+);
+
 test('a panorama is capped on its long edge, and a smaller size never enlarges', async () => {
   const sizeOf = async (width: number, edge: number | null) =>
     sharp(await exported(await picture(width, 40).png().toBuffer(), { edge })).metadata();

@@ -4,9 +4,10 @@ import { allOf } from '../engine/regions';
 import type { Source } from '../engine/scene';
 import { inspectPhoto } from '../formats/photo/inspect-photo';
 import { convertPhoto } from './convert';
-import { decodePhoto } from './decode';
+import { decodePhoto, type DecodedPhoto } from './decode';
 import type { ImagingHost, ImagingServices } from './host';
 import { isSeeThrough } from './transparency';
+import { uprightImage } from './upright';
 
 export interface OpenSource extends Source {
   readonly dispose: () => void;
@@ -29,23 +30,27 @@ export async function openPreview(
   }
 }
 
+function previewOf({ skia, limits }: ImagingServices, photo: DecodedPhoto): SkImage {
+  const reduced = reducedImage(skia, photo.stored, reductionTo(photo.size, limits.previewEdge));
+  return uprightImage(skia, reduced, photo.orientation);
+}
+
 /** Lends a photo that is not stored, at full resolution. */
 export async function withOpenPhoto<Result>(
   { services }: Pick<ImagingHost, 'services'>,
   bytes: Uint8Array,
   job: (source: Source) => Promise<Result> | Result,
 ): Promise<Result> {
-  const { skia, limits } = services;
   const photo = await decodePhoto(services, (await convertPhoto(services, bytes)) ?? bytes);
   let preview: SkImage | undefined;
   try {
     return await job({
       size: photo.size,
-      hasAlpha: await isSeeThrough(photo, limits, {}),
+      hasAlpha: await isSeeThrough(photo, services.limits, {}),
       readRegion: photo.readRegion,
       // Many looks never read it.
       get preview(): SkImage {
-        return (preview ??= reducedImage(skia, photo, reductionTo(photo.size, limits.previewEdge)));
+        return (preview ??= previewOf(services, photo));
       },
     });
   } finally {

@@ -1,12 +1,14 @@
 import type { Size } from '../domain/plane';
 import type { Work } from '../domain/work';
+import { imageFromPixels } from '../engine/raster';
 import { reducedPixels, reductionTo } from '../engine/reduce';
+import { AlphaType } from '../engine/skia';
 import type { Encoding } from '../ports/codecs';
 import { convertPhoto } from './convert';
-import { decodePhoto } from './decode';
-import { encodePixels } from './encode';
-import type { ImagingHost } from './host';
+import { decodePhoto, type DecodedPhoto } from './decode';
+import type { ImagingHost, ImagingServices } from './host';
 import { isSeeThrough } from './transparency';
+import { uprightImage } from './upright';
 
 const OPAQUE_PREVIEW: Encoding = { format: 'jpeg', quality: 95 };
 const TRANSPARENT_PREVIEW: Encoding = { format: 'png' };
@@ -21,6 +23,19 @@ export interface PreparedPhoto {
   readonly converted: Uint8Array | null;
 }
 
+async function smallerCopy(
+  { skia, codecs }: ImagingServices,
+  { stored, orientation, hasAlpha }: DecodedPhoto & { readonly hasAlpha: boolean },
+  reduction: number,
+  work: Work,
+): Promise<Uint8Array> {
+  const pixels = await reducedPixels(skia, stored, reduction, work);
+  const reduced = imageFromPixels(skia, pixels, hasAlpha ? AlphaType.Unpremul : AlphaType.Opaque);
+  const image = uprightImage(skia, reduced, orientation);
+  const encoding = hasAlpha ? TRANSPARENT_PREVIEW : OPAQUE_PREVIEW;
+  return codecs.encode(image, encoding).finally(() => image.dispose());
+}
+
 /** Makes all that is stored beside a picked photo's own bytes, or refuses the photo. */
 export async function preparePhoto(
   { services }: Pick<ImagingHost, 'services'>,
@@ -31,12 +46,12 @@ export async function preparePhoto(
   const photo = await decodePhoto(services, converted ?? bytes);
   try {
     const hasAlpha = await isSeeThrough(photo, services.limits, { signal: work.signal });
-    const facts = { size: photo.size, hasAlpha, converted };
     const reduction = reductionTo(photo.size, services.limits.previewEdge);
-    if (reduction === 1) return { ...facts, preview: converted ?? bytes };
-    const pixels = await reducedPixels(services.skia, photo, reduction, work);
-    const encoding = hasAlpha ? TRANSPARENT_PREVIEW : OPAQUE_PREVIEW;
-    return { ...facts, preview: await encodePixels(services, pixels, encoding) };
+    const preview =
+      reduction === 1
+        ? (converted ?? bytes)
+        : await smallerCopy(services, { ...photo, hasAlpha }, reduction, work);
+    return { size: photo.size, hasAlpha, preview, converted };
   } finally {
     photo.dispose();
   }

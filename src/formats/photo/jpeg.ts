@@ -7,9 +7,11 @@ import { srgbProfile } from './srgb-profile';
 const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
+const START_OF_SCAN = 0xda;
 const JFIF = 0xe0;
 const EXIF = 0xe1;
 const PROFILE = 0xe2;
+const COMMENT = 0xfe;
 const FRAME_HEADERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca, 0xcb];
 
 interface Segment {
@@ -33,7 +35,7 @@ function* segmentsOf(bytes: Uint8Array): Generator<Segment> {
   }
 }
 
-export const isJpeg = (bytes: Uint8Array): boolean => hasSignature(bytes, '\xff\xd8\xff');
+const isJpeg = (bytes: Uint8Array): boolean => hasSignature(bytes, '\xff\xd8\xff');
 
 export function readJpegHeader(bytes: Uint8Array): PhotoHeader | null {
   if (!isJpeg(bytes)) return null;
@@ -44,6 +46,17 @@ export function readJpegHeader(bytes: Uint8Array): PhotoHeader | null {
     ? { width: view.getUint16(frame.start + 7), height: view.getUint16(frame.start + 5) }
     : null;
   return { format: 'JPEG', size, isWhole: segments.some(({ marker }) => marker === END_OF_IMAGE) };
+}
+
+/** A copy in which a decoder finds no EXIF. Any other file comes back as it is. */
+export function withJpegExifHidden(bytes: Uint8Array): Uint8Array {
+  if (!isJpeg(bytes)) return bytes;
+  const copy = new Uint8Array(bytes);
+  for (const { marker, start } of segmentsOf(bytes)) {
+    if (marker === START_OF_SCAN) break;
+    if (marker === EXIF) copy[start + 1] = COMMENT;
+  }
+  return copy;
 }
 
 const segment = (marker: number, label: string, body: Uint8Array): Uint8Array =>
