@@ -6,6 +6,8 @@ import { withHeadlessPage, type HeadlessPage } from './headless-page';
 import { jobSchema, type Job, type JobResult } from './job';
 import type * as RenderPage from './page/entry';
 
+const STACK_TRACE = /\n\s+at .*/s;
+
 interface Options {
   /** What relative paths start from. */
   readonly folder?: string;
@@ -39,7 +41,7 @@ export class HeadlessRender {
     const problem = await this.page
       .call('render', job, limits)
       .catch((error: unknown) => problemOf(error, 'Export failed'));
-    if (problem) return { error: problem.message, detail: problem.detail };
+    if (problem) return { error: problem.message, detail: problem.detail.replace(STACK_TRACE, '') };
     return { out: job.out, ms: Math.round(performance.now() - start) };
   }
 

@@ -50,7 +50,8 @@ export async function decodePhoto(
   const orientation = readOrientation(bytes);
   const image = await codecs.decode(forSkia(bytes));
   if (!image) throw unreadablePhoto();
-  const hasAlphaChannel = image.getImageInfo().alphaType !== AlphaType.Opaque;
+  const alphaType: AlphaType = image.getImageInfo().alphaType;
+  const hasAlphaChannel = alphaType !== AlphaType.Opaque;
   const infos = new Map<string, ImageInfo>();
   const readRegion = (region: Rect): SkImage => {
     const shape = `${region.width}×${region.height}`;

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../state/app-context';
 import { SavingDenied } from '../../state/export/export-store';
+import type { Export } from '../../state/export/open-export';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Progress } from '../../ui/progress';
 import { space } from '../../ui/theme';
 import { goBack } from '../../views/go-back';
-import type { Export } from '../../state/export/open-export';
+import { SavingProgress } from './saving-progress';
 
 const Warnings = observer(function Warnings({ form, run }: Export): ReactElement | null {
   const { limits, photoLibrary } = useApp().services;
@@ -31,11 +31,7 @@ const Warnings = observer(function Warnings({ form, run }: Export): ReactElement
 
 const Actions = observer(function Actions({ form, run }: Export): ReactElement {
   const save = (): Promise<void> => run.save(form.chosen);
-  if (run.progress) {
-    const { place, count, fraction } = run.progress;
-    const label = count > 1 ? `Saving ${place} of ${count}` : 'Saving';
-    return <Progress label={label} fraction={fraction} onCancel={() => run.cancel()} />;
-  }
+  if (run.progress) return <SavingProgress {...run.progress} onCancel={() => run.cancel()} />;
   if (!run.hasOutcome) return <Button kind="primary" label="Save" onPress={save} />;
   const isComplete = run.unsaved.length === 0;
   const retry = run.failures.length === run.unsaved.length ? 'Retry failed' : 'Save the rest';
@@ -44,7 +40,7 @@ const Actions = observer(function Actions({ form, run }: Export): ReactElement {
       {!isComplete && <Button kind="primary" label={retry} onPress={save} />}
       <View style={styles.row}>
         <Button label="Done" onPress={goBack} style={styles.button} />
-        {run.canShare && run.saved.size > 0 && (
+        {run.saved.size > 0 && (
           <Button
             kind={isComplete ? 'primary' : 'secondary'}
             icon={Share}

@@ -29,11 +29,7 @@ export const ExportOutcome = observer(function ExportOutcome({
     <>
       {run.saved.size > 0 && (
         <View role="status" aria-live="polite">
-          <ListRow
-            icon={CircleCheck}
-            label={headline(run)}
-            detail={run.canShare ? size : `${size}. Share them from your photo library.`}
-          />
+          <ListRow icon={CircleCheck} label={headline(run)} detail={size} />
         </View>
       )}
       {run.failures.map(({ id, message, detail }) => (

@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { countOf } from '../../domain/count-of';
+import type { Export } from '../../state/export/open-export';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/theme';
 import { themedStyles } from '../../ui/theme-context';
 import { SceneView } from '../../views/scene-view';
-import type { Export } from '../../state/export/open-export';
 
 /** Points that the rest of the sheet needs. The picture takes what is left, within its bounds. */
 const ROOM_FOR_CONTROLS = 530;

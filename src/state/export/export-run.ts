@@ -6,7 +6,7 @@ import { Cancelled } from '../../domain/work';
 import type { Core } from '../core';
 import { SavingDenied, type ExportStore, type SavedPhoto } from './export-store';
 
-interface ExportProgress {
+export interface ExportProgress {
   /** Of the photo in hand, from 1. */
   readonly place: number;
   readonly count: number;
@@ -63,10 +63,6 @@ export class ExportRun {
     return [...this.saved.values()].some((photo) => photo.wasMemoryLow);
   }
 
-  get canShare(): boolean {
-    return this.ids.length === 1 || this.app.services.sharing.sharesMany;
-  }
-
   /** Saves what is not saved yet. During a try, it only waits for that one. Never rejects. */
   save(options: ExportOptions): Promise<void> {
     if (this.isRunning) return this.running;
@@ -113,7 +109,6 @@ export class ExportRun {
       try {
         const photo = await this.app.exports.save(id, options, { signal, onProgress });
         runInAction(() => (this.saved = new Map(this.saved).set(id, photo)));
-        if (!this.canShare) await this.discardCopy(photo);
       } catch (error) {
         this.note(id, error);
       }
