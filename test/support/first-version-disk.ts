@@ -8,7 +8,7 @@ import { MemoryFiles } from './memory-files';
 import { TestDatabase } from './test-database';
 
 const FOLDER = 'test/fixtures/version-1/data';
-const DATABASE = 'app.sqlite';
+const DATABASE = 'editor.sqlite';
 
 /**
  * A copy of the data folder that version 1 wrote: a cut-out under a LUT, a cropped series of two,

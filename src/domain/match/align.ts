@@ -3,7 +3,7 @@ import { CELL_COUNT, cellAt, type LogHistogram, type Shift } from './log-histogr
 /** How much of a photo's histogram lies on the reference's, 0…1, once moved by whole cells. */
 type Overlap = (cells: Shift) => number;
 
-export interface Alignment {
+interface Alignment {
   readonly shift: Shift;
   readonly overlap: number;
 }

@@ -76,6 +76,7 @@ describe('a lost copy', () => {
     phone.photoLibrary.willPick('retouched.png', await plainPhoto(7), assetId);
     phone.lose('local/photos');
     await expect(phone.library.open(phone.id)).rejects.toMatchObject({ fault: 'copyLost' });
+    phone.photoLibrary.has = async () => true;
     phone.photoLibrary.fetch = () => Promise.reject(new Error('Offline'));
     await expect(phone.library.open(phone.id)).rejects.toMatchObject({ fault: 'copyLost' });
   });
