@@ -6,6 +6,8 @@ declare const SkiaViewApi: ISkiaViewApi;
 const PATIENCE_MS = 30_000;
 
 const nothing = { frames: 0, shaders: 0, decodes: 0, sliderRenders: 0, otherRenders: 0 };
+export type Counts = typeof nothing;
+
 let counts = { ...nothing };
 let touchedSlider: Element | null = null;
 let inputAt = 0;
@@ -58,7 +60,7 @@ export function watchSkia(): void {
 }
 
 /** What the app has done since the last call. */
-export function takeCounts(): typeof counts {
+export function takeCounts(): Counts {
   const taken = counts;
   counts = { ...nothing };
   return taken;

@@ -25,8 +25,8 @@ export async function openWithProbe(app: AppDriver): Promise<Probe> {
   await app.open();
   const call: Probe = (name, ...values) =>
     app.page.evaluate((asked) => probe[asked.name](...asked.values), {
-      name: name as string,
-      values: values as unknown[],
+      name,
+      values,
     });
   await call('watchSkia');
   return call;
