@@ -10,6 +10,9 @@ import { FavoriteButton } from '../../views/favorite-button';
 import { PresetMenu } from './preset-menu';
 import { PresetRow } from './preset-row';
 
+/** Points. Every row drawn ahead of the screen renders a thumbnail. */
+const DRAWN_AHEAD = 160;
+
 function detailOf(preset: Preset): string {
   if (!isCustom(preset)) return preset.category;
   if (preset.kind === 'lut') return preset.pack === null ? 'LUT' : `${preset.pack} · LUT`;
@@ -34,6 +37,7 @@ export function PresetList({ presets }: { readonly presets: readonly Preset[] })
             />
           </PresetRow>
         )}
+        drawDistance={DRAWN_AHEAD}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // A new preset arrives at the top, and must come into view.

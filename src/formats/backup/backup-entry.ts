@@ -1,13 +1,11 @@
-import { base64 } from '@scure/base';
 import { type } from 'arktype';
 import type { EntryHeader } from '../../domain/backup/revision';
-import { isMypreset, mypresetObject, type PortablePreset } from '../mypreset/mypreset';
+import { isMypreset, type PortablePreset } from '../mypreset/mypreset';
+import { mypresetPieces } from './mypreset-pieces';
 
 const QUOTE = '"'.charCodeAt(0);
 /** No text in an entry but a LUT is this long. */
 const LONG_TEXT = 1024;
-/** A multiple of 3, so that the base64 of the pieces joins up without padding. */
-const LUT_PIECE = 3 * 16 * 1024;
 
 /** What a backup adds to a `.mypreset` object. A plain `.mypreset` object is an entry too. */
 const backupFields = type({
@@ -20,7 +18,6 @@ const backupFields = type({
 const entryText = type('string.json.parse').to(backupFields);
 
 const decoder = new TextDecoder();
-const encoder = new TextEncoder();
 
 /** The entry's text with its LUT cut out: decoding a hundred of them takes Hermes many seconds. */
 function abridged(bytes: Uint8Array): string {
@@ -54,20 +51,7 @@ export async function readEntryHeader(
   return { revision: { id, earlier }, favorite, starredAt, createdAt };
 }
 
-/** In pieces, so that the caller can pause in the middle of a LUT. */
-export function* writeEntry(header: EntryHeader, preset: PortablePreset): Generator<Uint8Array> {
+export function writeEntry(header: EntryHeader, preset: PortablePreset): Iterable<Uint8Array> {
   const { revision, favorite, starredAt, createdAt } = header;
-  const lut = preset.lut && { ...preset.lut, bytes: new Uint8Array() };
-  const mypreset = mypresetObject({ ...preset, lut, favorite });
-  const json = JSON.stringify({ ...mypreset, ...revision, starredAt, createdAt, lut: undefined });
-  if (!preset.lut) {
-    yield encoder.encode(json);
-    return;
-  }
-  const { bytes } = preset.lut;
-  yield encoder.encode(`${json.slice(0, -1)},"lut":"`);
-  for (let from = 0; from < bytes.length; from += LUT_PIECE) {
-    yield encoder.encode(base64.encode(bytes.subarray(from, from + LUT_PIECE)));
-  }
-  yield encoder.encode('"}');
+  return mypresetPieces({ ...preset, favorite }, { ...revision, starredAt, createdAt });
 }

@@ -1,23 +1,26 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
-export interface NamedBytes {
+export interface FileInPieces {
   readonly name: string;
-  readonly bytes: Uint8Array;
+  readonly pieces: Iterable<Uint8Array>;
 }
 
-/** A zip in pieces, one file in memory at a time. Deflating would take minutes on Hermes. */
-export async function* writeZip(files: AsyncIterable<NamedBytes>): AsyncGenerator<Uint8Array> {
-  const pieces: Uint8Array[] = [];
+/** A zip in pieces. Its files are only stored: deflating them would take minutes on Hermes. */
+export async function* writeZip(files: AsyncIterable<FileInPieces>): AsyncGenerator<Uint8Array> {
+  const written: Uint8Array[] = [];
   const zip = new Zip((error, piece) => {
     if (error) throw error;
-    pieces.push(piece);
+    written.push(piece);
   });
-  for await (const { name, bytes } of files) {
+  for await (const { name, pieces } of files) {
     const entry = new ZipPassThrough(name);
     zip.add(entry);
-    entry.push(bytes, true);
-    yield* pieces.splice(0);
+    for (const piece of pieces) {
+      entry.push(piece);
+      yield* written.splice(0);
+    }
+    entry.push(new Uint8Array(), true);
   }
   zip.end();
-  yield* pieces;
+  yield* written;
 }

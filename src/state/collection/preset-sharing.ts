@@ -8,10 +8,9 @@ import { paced } from '../../domain/pacing';
 import type { Preset } from '../../domain/preset';
 import { applyPreset } from '../../domain/recipe/applying';
 import { neutralRecipe } from '../../domain/recipe/recipe';
-import type { Work } from '../../domain/work';
-import { writeZip, type NamedBytes } from '../../formats/backup/write-zip';
+import { mypresetPieces } from '../../formats/backup/mypreset-pieces';
+import { writeZip, type FileInPieces } from '../../formats/backup/write-zip';
 import { lookAsCube } from '../../formats/cube/look-as-cube';
-import { writeMypreset } from '../../formats/mypreset/mypreset';
 import type { FilePath } from '../../ports/files';
 import type { Core } from '../core';
 import { intactAmong, portable } from './portable';
@@ -35,8 +34,8 @@ export class PresetSharing {
 
   shareMypreset(preset: Preset): Promise<void> {
     return this.run(async () => {
-      const bytes = writeMypreset(await portable(this.core.storage, preset));
-      await this.share({ name: `${fileStem(preset.name)}.mypreset`, bytes });
+      const pieces = mypresetPieces(await portable(this.core.storage, preset));
+      await this.share({ name: `${fileStem(preset.name)}.mypreset`, pieces });
     });
   }
 
@@ -48,7 +47,7 @@ export class PresetSharing {
         .scene(applyPreset(neutralRecipe, preset))
         .then((scene) => lookAsCube(preset.name, (colors) => renderer.mapColors(scene, colors)))
         .finally(() => lease.release());
-      await this.share({ name: `${fileStem(preset.name)}.cube`, bytes });
+      await this.share({ name: `${fileStem(preset.name)}.cube`, pieces: [bytes] });
     });
   }
 
@@ -77,30 +76,34 @@ export class PresetSharing {
       runInAction(() => (this.progress = { fraction, cancel: (): void => controller.abort() }));
     };
     onProgress(0);
-    const files = this.filesOf(presets, { signal: controller.signal, onProgress });
+    const files = this.filesOf(presets, onProgress);
     await this.core.services.files
-      .writePieces(path, writeZip(files))
+      .writePieces(path, paced(writeZip(files), controller.signal))
       .finally(() => runInAction(() => (this.progress = null)));
   }
 
-  private async *filesOf(presets: readonly CustomPreset[], work: Work): AsyncGenerator<NamedBytes> {
+  private async *filesOf(
+    presets: readonly CustomPreset[],
+    onProgress: (fraction: number) => void,
+  ): AsyncGenerator<FileInPieces> {
     const uniqueStem = nameGiver([]);
-    for await (const [index, preset] of paced(presets.entries(), work.signal)) {
+    for (const [index, preset] of presets.entries()) {
       const { favorite, pack } = preset;
-      const bytes = writeMypreset({
+      const pieces = mypresetPieces({
         ...(await portable(this.core.storage, preset)),
         favorite,
         pack,
       });
-      yield { name: `${uniqueStem(fileStem(preset.name))}.mypreset`, bytes };
-      work.onProgress?.((index + 1) / presets.length);
+      yield { name: `${uniqueStem(fileStem(preset.name))}.mypreset`, pieces };
+      onProgress((index + 1) / presets.length);
     }
   }
 
-  private async share({ name, bytes }: NamedBytes): Promise<void> {
+  private async share({ name, pieces }: FileInPieces): Promise<void> {
     const { storage, services } = this.core;
-    await storage.files.put('outbox', name, bytes);
-    await services.sharing.share([storage.files.pathOf('outbox', name)]);
+    const path = storage.files.pathOf('outbox', name);
+    await services.files.writePieces(path, paced(pieces));
+    await services.sharing.share([path]);
   }
 
   private async run(job: () => Promise<void>): Promise<void> {
