@@ -30,6 +30,7 @@ export default defineConfig(
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', __filename: 'readonly', process: 'readonly' },
     },
+    rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -8,7 +8,7 @@ import { onSignal } from './browser/signals';
 import { keepCanvasesSrgb } from './browser/srgb-canvas';
 
 function showNotice(text: string): void {
-  const notice = Object.assign(document.createElement('p'), { role: 'alert', textContent: text });
+  const notice = Object.assign(document.createElement('p'), { role: 'status', textContent: text });
   notice.style.cssText = 'margin: auto; padding: 2rem; font: 17px system-ui; text-align: center';
   document.getElementById('root')?.replaceChildren(notice);
 }
@@ -17,6 +17,7 @@ async function start(): Promise<void> {
   keepCanvasesSrgb();
   onSignal('reinstall', () => location.assign('/'));
   await becomeOnlyTab(() => showNotice('The app is open in another tab. Close it to go on here.'));
+  showNotice('Starting…');
   const [install] = await Promise.all([
     openInstall(),
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),

@@ -5,7 +5,6 @@ import { fileNameOf, type Locate } from './files';
 
 /** In place of the share sheet: a copy in `shared/`, and a download of it. */
 export const downloadSharing = (locate: Locate): Sharing => ({
-  sharesMany: true,
   async share(paths) {
     for (const path of paths) {
       const download = fileNameOf(path);

@@ -4,7 +4,6 @@
  */
 export function keepCanvasesSrgb(): void {
   Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
-    get: () => 'srgb',
     set: () => undefined,
   });
 }

@@ -10,7 +10,8 @@ const BUILD = join(DEV_ROOT, 'dist');
 const { DEV_SERVER } = process.env;
 
 export async function buildWeb(): Promise<void> {
-  if (!DEV_SERVER) await runExpo(['export', '--platform', 'web', '--output-dir', BUILD], DEV_ROOT);
+  if (DEV_SERVER) return;
+  await runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', BUILD], DEV_ROOT);
 }
 
 export function webBuildFiles(): RequestHandler {

@@ -42,8 +42,14 @@ function phoneRoutes(phone: Phone): Router {
   return routes;
 }
 
-/** Answers under `/stand-ins`, and passes every other request on to whatever serves the app. */
+/** Passes every request that is not its own on to whatever serves the app. */
 export const standIns = (phone: Phone): Express =>
   express()
     .use(STAND_INS, ownPageOnly, dataRoutes(phone.data), phoneRoutes(phone), sendFailure)
-    .use(`${STAND_INS}/onnx`, onnxFiles);
+    .use(`${STAND_INS}/onnx`, onnxFiles)
+    // SQLite's worker looks for this beside its own script, and logs errors before it looks elsewhere.
+    .get('/*folder/sqlite3.wasm', (_request, response) => {
+      response.sendFile(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'), {
+        dotfiles: 'allow',
+      });
+    });

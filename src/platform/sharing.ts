@@ -1,10 +1,11 @@
-import { shareAsync } from 'expo-sharing';
+import Share from 'react-native-share';
 import type { Sharing } from '../ports/sharing';
 import { files } from './files';
 
 export const sharing: Sharing = {
-  sharesMany: false,
   async share(paths) {
-    for (const path of paths) await shareAsync(files.uri(path));
+    const urls = paths.map((path) => files.uri(path));
+    // On Android, fewer apps accept a list of files than accept one.
+    await Share.open({ ...(urls.length === 1 ? { url: urls[0] } : { urls }), failOnCancel: false });
   },
 };

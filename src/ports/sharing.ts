@@ -1,7 +1,6 @@
 import type { FilePath } from './files';
 
 export interface Sharing {
-  /** Whether one share sheet can carry several files. */
-  readonly sharesMany: boolean;
+  /** Files in `cache`, the one area that Android lets other apps read. Cancelling is no error. */
   share(paths: readonly FilePath[]): Promise<void>;
 }

@@ -15,6 +15,14 @@ test('the main job sends no request off the machine', async ({ app, page, contex
     await app.pickPhotos(await paintedPhoto('ramps.jpg'));
     await page.getByText('Black & White').click();
     await page.getByText('Silver').click();
+    // A headless screenshot looks right even when the canvas is tagged Display P3.
+    const colorSpace = await page
+      .locator('canvas')
+      .first()
+      .evaluate(
+        (canvas: HTMLCanvasElement) => canvas.getContext('webgl2')?.drawingBufferColorSpace,
+      );
+    expect(colorSpace).toBe('srgb');
     await app.button('Export').click();
     await app.button('Save').click();
     const [{ bytes }] = await app.waitForFiles('library', 1);
@@ -27,7 +35,7 @@ test('the main job sends no request off the machine', async ({ app, page, contex
 
   await test.step('a second tab says why it waits', async () => {
     await otherTab.goto(home.href);
-    await expect(otherTab.getByRole('alert')).toContainText('open in another tab');
+    await expect(otherTab.getByRole('status')).toContainText('open in another tab');
   });
 
   await test.step('the dev page shows the library, switches the stand-ins and reinstalls', async () => {

@@ -76,9 +76,14 @@ test("a bundled photo is read even when it is an Android release's drawable", as
   expect(textOf(await assets.read(1))).toBe('fig');
 });
 
-test('the share sheet gets the address of the file', async () => {
+test('one share sheet carries a file or a series, and closing it is no error', async () => {
+  native.openShareSheet.mockResolvedValue({ success: false, message: 'CANCELED' });
   await sharing.share(['cache/Warm Dusk.mypreset']);
-  expect(native.shareAsync.mock.calls[0][0]).toMatch(/^file:.*\/Warm%20Dusk\.mypreset$/);
+  await sharing.share(['cache/a.jpg', 'cache/b.jpg']);
+  expect(native.openShareSheet.mock.calls).toMatchObject([
+    [{ url: expect.stringMatching(/^file:.*Warm%20Dusk.mypreset$/) }],
+    [{ urls: [files.uri('cache/a.jpg'), files.uri('cache/b.jpg')] }],
+  ]);
 });
 
 test('only iOS has a cloud', async () => {

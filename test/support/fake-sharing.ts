@@ -3,7 +3,6 @@ import type { FilePath, Files } from '../../src/ports/files';
 import type { Sharing } from '../../src/ports/sharing';
 
 export class FakeSharing implements Sharing {
-  sharesMany = true;
   /** The files of each share sheet so far. */
   readonly sheets: { name: string; bytes: Uint8Array }[][] = [];
 

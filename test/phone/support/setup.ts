@@ -12,6 +12,12 @@ for (const lookup of ['requireNativeModule', 'requireOptionalNativeModule']) {
   core[lookup] = (name) => (name in nativeModules ? nativeModules[name] : ofJestExpo(name));
 }
 
+NativeModules.RNShare = {
+  getConstants: () => ({}),
+  isBase64File: async () => false,
+  open: native.openShareSheet,
+};
+
 NativeModules.OPSQLite = {
   install: () =>
     Object.assign(globalThis, {
