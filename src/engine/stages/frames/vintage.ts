@@ -25,7 +25,9 @@ export const vintage: Border = {
     float3 $agedCard(Spot spot, float roughness) {
       float fromEdge = max(-outsideOf(spot.at, spot.corner + $MARGIN, 0.012), 0.0);
       float damp = clouds(3.1 * spot.at + 2.0);
-      float yellowing = 0.1 + 0.24 * damp + 0.04 * roughness + (0.4 + 0.4 * damp) * exp(-48.0 * fromEdge);
+      float yellowing = 0.1 + 0.24 * damp + 0.04 * roughness
+                      + (0.4 + 0.4 * damp) * exp(-48.0 * fromEdge);
+      // A water stain is darkest along the line where it dried.
       float tide = damp + 0.03 * roughness - 0.26;
       yellowing += 0.16 * filled(tide, 0.02) * exp(-14.0 * abs(tide));
 

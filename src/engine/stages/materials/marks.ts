@@ -61,8 +61,10 @@ export const marks = `
     return 0.6 * surface.z - dot(surface.xy, TOWARD_LAMP) + 1.6 * bumps(spot, 7.0 * cells).z;
   }
 
+  // Each seed turns and shifts its grid, so that no two scatters line up.
   float2 gridOf(Spot spot, Scatter scatter) {
-    return turned(spot.at, normalize(float2(3.0, scatter.seed))) * scatter.cells + 0.37 * scatter.seed;
+    float2 heading = normalize(float2(3.0, scatter.seed));
+    return turned(spot.at, heading) * scatter.cells + 0.37 * scatter.seed;
   }
 
   // Oval specks, most of them far smaller than the largest.
@@ -87,10 +89,12 @@ export const marks = `
     float2 fromMiddle = fract(grid) - 0.5 - reroll.xy * (1.0 - 2.0 * reach);
     float2 local = turned(fromMiddle, normalize(roll.xy - 0.4999)) / reach;
 
+    // The strand lies where the level is 0, and level over slope is the distance to it.
     float hook = curl * reroll.z;
     float wave = curl * reroll.w;
     float2 squared = local * local;
-    float level = local.y - hook * (squared.x + squared.y - 0.2) - wave * local.x * (squared.x - 0.4);
+    float level = local.y - hook * (squared.x + squared.y - 0.2)
+                          - wave * local.x * (squared.x - 0.4);
     float2 slope = float2(wave * (0.4 - 3.0 * squared.x), 1.0) - 2.0 * hook * local;
     float away = level / max(length(slope), 0.1) * reach / scatter.cells;
     float taper = saturate(2.5 * (1.0 - squared.x - squared.y));

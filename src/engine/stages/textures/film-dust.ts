@@ -8,7 +8,7 @@ export const filmDust: Texture = {
     const float3 $BARE_FILM = float3(0.96, 0.97, 0.9);
     const float3 $DIRT = float3(0.07, 0.06, 0.05);
 
-    // Upright lines, one to a lane, that dig in and lift off about \`breaks\` times in a short edge.
+    // Upright lines, one to a lane, that dig in and lift off so many times in a short edge.
     float $scratches(Spot spot, Scatter lanes, float halfWidth, float breaks) {
       float across = spot.at.x * lanes.cells + 0.37 * lanes.seed;
       float4 roll = dice(float2(floor(across), 0.0), lanes.seed);

@@ -41,7 +41,8 @@ export const paper: Texture = {
                   + 0.14 * strands(kinked, Scatter(61.0, 0.8, 7.0), 0.00022, 0.8)
                   + 0.6 * specks(spot, Scatter(24.0, 0.3, 6.0), 0.0016);
 
-      sheet = coat(sheet, $STOCK, 0.11 + 0.02 * pulp.z + 0.05 * swell + 0.032 * light + fibers * (0.85 + 0.2 * light));
+      float bare = 0.11 + 0.02 * pulp.z + 0.05 * swell + 0.032 * light;
+      sheet = coat(sheet, $STOCK, bare + fibers * (0.85 + 0.2 * light));
       sheet = coat(sheet, $HUSK, husks * (1.0 + 0.4 * light));
       return coat(sheet, $SHADE, 0.06 - 0.028 * light - 0.055 * swell);
     }
