@@ -1,4 +1,7 @@
-import { CELL_COUNT, cellAt, type LogHistogram, type Shift } from './log-histogram';
+import { CELL_COUNT, cellAt, heaviestOf, type LogHistogram, type Shift } from './log-histogram';
+
+/** A colorful photo fills ten times as many, and trying them all takes seconds on a phone. */
+const SEARCHED_CELLS = 1000;
 
 /** How much of a photo's histogram lies on the reference's, 0…1, once moved by whole cells. */
 type Overlap = (cells: Shift) => number;
@@ -76,9 +79,10 @@ export function search(photo: LogHistogram, reference: LogHistogram, reach: Shif
   const { cellSize } = photo;
   const overlap = overlapOf(photo, reference);
   const cells = mapShift(reach, (stops, axis) => Math.round(stops / cellSize[axis]));
-  const peak = bestWithin(overlap, [0, 0, 0], cells);
+  const quickOverlap = overlapOf(heaviestOf(photo, SEARCHED_CELLS), reference);
+  const peak = climb(overlap, bestWithin(quickOverlap, [0, 0, 0], cells));
   const shift = mapShift(betweenCells(overlap, peak), (cell, axis) => cell * cellSize[axis]);
-  // At the end of the reach, the overlap was still rising: that is a slope, not a peak.
+  // That far off, what the two photos share is more likely chance than one scene.
   return { shift, overlap: Math.abs(peak[0]) < cells[0] ? overlap(peak) : 0 };
 }
 

@@ -70,3 +70,12 @@ export function logHistogramOf({ width, height, data }: Pixels, cellSize: Shift)
   });
   return { cellSize, cells: new Int32Array(cells), weights: new Float32Array(weights) };
 }
+
+/** About `count` cells: those that hold the most pixels. */
+export function heaviestOf(histogram: LogHistogram, count: number): LogHistogram {
+  const { cellSize, cells, weights } = histogram;
+  if (cells.length <= count) return histogram;
+  const lightest = weights.slice().sort()[cells.length - count];
+  const isKept = (_: number, index: number): boolean => weights[index] >= lightest;
+  return { cellSize, cells: cells.filter(isKept), weights: weights.filter(isKept) };
+}
