@@ -6,8 +6,8 @@ import { useApp } from '../state/app-context';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Waiting } from '../ui/progress';
-import { explainDeniedAccess } from './explain-denied-access';
 import { goBack } from './go-back';
+import { findPhotos } from './picking';
 
 interface Props {
   readonly editId: string;
@@ -24,11 +24,6 @@ export const EditFaultView = observer(function EditFaultView({
 }: Props): ReactElement {
   const { library, notices } = useApp();
 
-  const findPhotos = async (): Promise<void> => {
-    await library.findPhotos();
-    explainDeniedAccess(library.picker.access);
-    onRetry();
-  };
   const deleteEdit = (): Promise<void> =>
     library
       .delete([editId])
@@ -37,7 +32,13 @@ export const EditFaultView = observer(function EditFaultView({
   if (library.picker.progress) return <Waiting label="Finding photos" />;
   return (
     <EmptyState icon={ImageOff} title={editFaults[fault].message} detail={editFaults[fault].detail}>
-      {fault === 'copyLost' && <Button kind="primary" label="Find photos" onPress={findPhotos} />}
+      {fault === 'copyLost' && (
+        <Button
+          kind="primary"
+          label="Find photos"
+          onPress={() => findPhotos(library).then(onRetry)}
+        />
+      )}
       {fault === 'deleted' ? (
         <Button label="Go back" onPress={goBack} />
       ) : (

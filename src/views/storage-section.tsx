@@ -15,9 +15,9 @@ import {
 import { ListRow } from '../ui/list-row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
-import { explainDeniedAccess } from './explain-denied-access';
 import { FreeUpSpaceSheet } from './free-up-space-sheet';
 import { PickProgress } from './pick-progress';
+import { findPhotos } from './picking';
 
 export const StorageSection = observer(function StorageSection(): ReactElement {
   const app = useApp();
@@ -40,11 +40,6 @@ export const StorageSection = observer(function StorageSection(): ReactElement {
     );
     measure();
   };
-  const findPhotos = async (): Promise<void> => {
-    await library.findPhotos();
-    explainDeniedAccess(library.picker.access);
-    measure();
-  };
 
   const copyBytes = use ? bytesOf(use.spareCopies) + bytesOf(use.soleCopies) : 0;
   return (
@@ -64,7 +59,7 @@ export const StorageSection = observer(function StorageSection(): ReactElement {
         <ListRow
           icon={Eraser}
           label="Free up space"
-          disabled={copyBytes === 0}
+          disabled={copyBytes === 0 || library.picker.progress !== null}
           onPress={() => setAsking(true)}
         />
         {library.picker.progress ? (
@@ -74,7 +69,7 @@ export const StorageSection = observer(function StorageSection(): ReactElement {
             icon={Search}
             label="Find photos"
             detail="Reconnect edits on a new phone"
-            onPress={findPhotos}
+            onPress={() => findPhotos(library).then(measure)}
           />
         )}
       </Section>

@@ -5,7 +5,7 @@ import { useApp } from '../../state/app-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { space } from '../../ui/theme';
-import { explainDeniedAccess } from '../../views/explain-denied-access';
+import { findPhotos } from '../../views/picking';
 
 /** What stands between the user and their photos, with the way round it. */
 export const HomeBanners = observer(function HomeBanners(): ReactElement | null {
@@ -14,17 +14,12 @@ export const HomeBanners = observer(function HomeBanners(): ReactElement | null 
   const { hasLostCopies } = library.availability;
   if (!isLimited && !hasLostCopies) return null;
 
-  const findPhotos = async (): Promise<void> => {
-    await library.findPhotos();
-    explainDeniedAccess(library.picker.access);
-  };
-
   return (
     <View style={styles.banners}>
       {isLimited && (
         <Banner
           message="Photo access is limited"
-          detail="You can still pick any photo. With full access, the app can also fetch one again."
+          detail="The app sees only the photos that you pick."
         >
           <Button
             compact
@@ -35,11 +30,8 @@ export const HomeBanners = observer(function HomeBanners(): ReactElement | null 
         </Banner>
       )}
       {hasLostCopies && (
-        <Banner
-          message="Some photos are not on this device"
-          detail="Their edits are safe. Pick the photos again to carry on."
-        >
-          <Button compact kind="plain" label="Find photos" onPress={findPhotos} />
+        <Banner message="Some photos are not on this device" detail="Their edits are safe.">
+          <Button compact kind="plain" label="Find photos" onPress={() => findPhotos(library)} />
         </Banner>
       )}
     </View>

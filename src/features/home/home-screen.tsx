@@ -1,4 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { observer } from 'mobx-react-lite';
@@ -9,8 +10,8 @@ import { Selection } from '../../state/library/selection';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { explainDeniedAccess } from '../../views/explain-denied-access';
 import { PickProgress } from '../../views/pick-progress';
+import { pickPhotos } from '../../views/picking';
 import { BatchBar } from './batch-bar';
 import { EditGrid } from './edit-grid';
 import { FirstPhotoPrompt } from './first-photo-prompt';
@@ -23,10 +24,14 @@ interface Props {
 const HeaderActions = observer(function HeaderActions({ selection }: Props): ReactElement {
   const ids = useApp().library.all.map(({ id }) => id);
   if (selection.isActive) {
-    const label = selection.hasAll(ids) ? 'Clear' : 'Select all';
     return (
       <>
-        <Button compact kind="plain" label={label} onPress={() => selection.toggle(ids)} />
+        <IconButton
+          label="Select all"
+          icon={CheckCheck}
+          selected={selection.hasAll(ids)}
+          onPress={() => selection.toggle(ids)}
+        />
         <Button compact label="Done" onPress={() => selection.end()} />
       </>
     );
@@ -43,8 +48,7 @@ const HeaderActions = observer(function HeaderActions({ selection }: Props): Rea
 const PickButton = observer(function PickButton({ selection }: Props): ReactElement {
   const { library } = useApp();
   const pick = async (): Promise<void> => {
-    const ids = await library.pick();
-    explainDeniedAccess(library.picker.access);
+    const ids = await pickPhotos(library);
     if (ids.length === 1) router.navigate(`/edit/${ids[0]}`);
     if (ids.length > 1) selection.start(ids);
   };
