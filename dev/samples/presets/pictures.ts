@@ -11,6 +11,17 @@ const pixelsAt = async (path: string): Promise<Pixels> => readPixels(await readF
 export const differenceOf = async (one: string, other: string): Promise<number> =>
   meanDeltaE(await pixelsAt(one), await pixelsAt(other));
 
+/** The same for copies `width` pixels wide, in which a shift of one pixel no longer counts. */
+export async function coarseDifferenceOf(
+  one: string,
+  other: string,
+  width: number,
+): Promise<number> {
+  const shrink = async (path: string): Promise<Pixels> =>
+    readPixels(await sharp(path).resize(width).png().toBuffer());
+  return meanDeltaE(await shrink(one), await shrink(other));
+}
+
 export const meanOf = (values: readonly number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
 

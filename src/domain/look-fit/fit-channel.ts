@@ -1,5 +1,5 @@
-import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 import { checkpoint, type Work } from '../work';
+import { choleskySolver } from './cholesky';
 import type { ColorPair } from './color-pairs';
 import { coverOf, moveOfBump, moves, shiftOf, type Cover } from './moves';
 
@@ -61,16 +61,16 @@ function solverOf(
   );
   const entry = (a: number, b: number): number =>
     overlaps[a][b] + (a === b ? stiffness[moveOfBump[a]] : overlaps[b][a]);
-  const system = new CholeskyDecomposition(free.map((a) => free.map((b) => entry(a, b))));
+  const solve = choleskySolver(free.length, (row, column) => entry(free[row], free[column]));
   return (shifts) => {
     const pulls = new Float64Array(BUMPS);
     pairs.forEach(({ bumps, heights, weight }, index) => {
       for (let at = 0; at < bumps.length; at++)
         pulls[bumps[at]] += weight * shifts[index] * heights[at];
     });
-    const solution = system.solve(Matrix.columnVector(free.map((bump) => pulls[bump])));
+    const solution = solve(free.map((bump) => pulls[bump]));
     const sizes = new Float64Array(BUMPS);
-    free.forEach((bump, index) => (sizes[bump] = solution.get(index, 0)));
+    free.forEach((bump, index) => (sizes[bump] = solution[index]));
     return sizes;
   };
 }

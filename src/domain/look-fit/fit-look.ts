@@ -10,7 +10,8 @@ import { fitChannel, gatherEvidence } from './fit-channel';
 import { likenessOf } from './likeness';
 import { coverOf, shiftOf } from './moves';
 
-const GRID_SIZE = 33;
+/** Two steps to each span of the finest move. */
+const GRID_SIZE = 25;
 const LEAST_LIKENESS = 0.55;
 const MEASURED_PIXELS = 2000;
 /** Stepping round by the golden ratio spreads samples evenly, whatever the photo's width. */
@@ -40,7 +41,8 @@ async function gridOfLook(look: ColorMap, work: Work): Promise<ColorGrid> {
 function missOf(look: ColorMap, { before, after }: PhotoPair): number {
   const misses = Array.from({ length: MEASURED_PIXELS }, (_, sample) => {
     const pixel = Math.floor(((sample * GOLDEN_RATIO) % 1) * before.width * before.height);
-    return deltaE(look(colorAt(before, pixel)), colorAt(after, pixel));
+    const shown = mapRgb(look(colorAt(before, pixel)), (value) => clamp(value, 0, 1));
+    return deltaE(shown, colorAt(after, pixel));
   });
   return misses.reduce((sum, miss) => sum + miss) / misses.length;
 }
@@ -57,9 +59,10 @@ export async function fitLook(photos: PhotoPair, work: Work): Promise<FittedLook
     await fitChannel(evidence, 1, partOf(work, 0.3, 0.45)),
     await fitChannel(evidence, 2, partOf(work, 0.45, 0.6)),
   ];
+  // Values stay unclipped, so that the renderer clips between the nodes, just where the edit did.
   function look(color: Rgb): Rgb {
     const cover = coverOf(color);
-    return mapRgb(color, (value, channel) => clamp(value + shiftOf(cover, sizes[channel]), 0, 1));
+    return mapRgb(color, (value, channel) => value + shiftOf(cover, sizes[channel]));
   }
   return { grid: await gridOfLook(look, partOf(work, 0.6, 1)), deltaE: missOf(look, photos) };
 }

@@ -17,12 +17,15 @@ interface Props extends AddedFile {
 export function AddedRow({ file, preset, report, startsOpen }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(startsOpen);
   const picture = <PresetThumbnail preset={preset} size={PICTURE_SIZE} />;
-  if (!report)
-    return <ResultRow picture={picture} title={preset.name} lines={[fileNameOf(file)]} />;
+  if (!report) return <ResultRow picture={picture} title={preset.name} detail={fileNameOf(file)} />;
   return (
     <>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
-        <ResultRow picture={picture} title={preset.name} lines={[tallyOf(report)]}>
+        <ResultRow
+          picture={picture}
+          title={preset.name}
+          detail={tallyOf(report) || 'Resets its sliders'}
+        >
           <Icon icon={isOpen ? ChevronUp : ChevronDown} tone="muted" size={18} />
         </ResultRow>
       </Touchable>

@@ -34,8 +34,9 @@ const rowsOf = ({ added, refused, skipped }: ImportResults): ReactElement[] => [
     <ResultRow
       key={`refused ${index}`}
       picture={<Icon icon={CircleAlert} tone="accent" />}
+      overline={fileNameOf(file)}
       title={problem.message}
-      lines={[problem.detail, fileNameOf(file)]}
+      detail={problem.detail}
     />
   )),
   ...added.map((file) => (
@@ -46,7 +47,7 @@ const rowsOf = ({ added, refused, skipped }: ImportResults): ReactElement[] => [
       key={`skipped ${index}`}
       picture={<Icon icon={Copy} tone="muted" />}
       title={fileNameOf(file)}
-      lines={[reason]}
+      detail={reason}
     />
   )),
 ];

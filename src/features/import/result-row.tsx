@@ -8,23 +8,27 @@ export const PICTURE_SIZE = { width: 48, height: 48 };
 
 interface Props extends PropsWithChildren {
   readonly picture: ReactElement;
+  readonly overline?: string;
   readonly title: string;
-  readonly lines: readonly string[];
+  readonly detail: string;
 }
 
 /** What became of one file. Its children stand at the right. */
-export function ResultRow({ picture, title, lines, children }: Props): ReactElement {
+export function ResultRow({ picture, overline, title, detail, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.picture}>{picture}</View>
       <View style={styles.words}>
-        <Text strong>{title}</Text>
-        {lines.map((line, index) => (
-          <Text key={index} variant="caption" tone="muted">
-            {line}
+        {overline !== undefined && (
+          <Text variant="caption" tone="muted">
+            {overline}
           </Text>
-        ))}
+        )}
+        <Text strong>{title}</Text>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
       </View>
       {children}
     </View>

@@ -1,11 +1,30 @@
 import type { Refusal } from '../../domain/refusal';
 import { quote, unsupportedLut, withCommas } from '../refusals';
 
-const LINE_FEED = 10;
-const RETURN = 13;
+const [LINE_FEED, RETURN, PLUS, MINUS, ZERO, LETTER_E] = new TextEncoder().encode('\n\r+-0e');
+const LOWER_CASE = 32;
 const NUMBER = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 /** No keyword line or row comes near this; past it, a line can only be a comment. */
 const LONGEST_LINE = 1024;
+/** Three times the largest LUT, which leaves room for blank lines between its rows. */
+const MOST_LINES = 1_000_000;
+
+const EXPONENT_LENGTH = 4;
+const POWERS_OF_TEN = Array.from({ length: 10 }, (_, exponent) => 10 ** exponent);
+
+/** The factor of an exponent as C prints it, from `e-09` to `e+09`; null for anything else. */
+function exponentAt(bytes: Uint8Array, at: number): number | null {
+  const sign = bytes[at + 1];
+  const digit = bytes[at + 3] - ZERO;
+  if (
+    (bytes[at] | LOWER_CASE) !== LETTER_E ||
+    bytes[at + 2] !== ZERO ||
+    !(digit >= 0 && digit <= 9)
+  )
+    return null;
+  if (sign === MINUS) return 1 / POWERS_OF_TEN[digit];
+  return sign === PLUS ? POWERS_OF_TEN[digit] : null;
+}
 
 /** Reads a `.cube` file's rows into one array, and hands out the lines that are not rows. */
 export class CubeScanner {
@@ -32,7 +51,7 @@ export class CubeScanner {
 
   /**
    * Reads rows of three plain decimals straight from the bytes, up to the first line of any other
-   * kind. Hermes has no JIT, so this loop makes no string, calls nothing and reads only locals:
+   * kind. Hermes has no JIT, so this loop makes no string and looks up no constant by name:
    * 48…57 are the digits, 46 the point, 45 the minus, 32 and 9 blanks, 13 and 10 the line's end.
    */
   private readPlainRows(): void {
@@ -58,7 +77,13 @@ export class CubeScanner {
             divisor *= 10;
           }
         }
-        if (byte > 32 || digits > 1e30) break rows;
+        if (byte > 32) {
+          const power = exponentAt(bytes, at);
+          if (power === null) break rows;
+          divisor /= power;
+          byte = bytes[(at += EXPONENT_LENGTH)];
+        }
+        if (byte > 32 || digits > 1e25) break rows;
         values[kept + channel] = digits / divisor;
       }
       while (byte === 32 || byte === 9) byte = bytes[++at];
@@ -76,7 +101,8 @@ export class CubeScanner {
     let end = start;
     while (end < bytes.length && bytes[end] !== LINE_FEED && bytes[end] !== RETURN) end++;
     this.position = end + (bytes[end] === RETURN && bytes[end + 1] === LINE_FEED ? 2 : 1);
-    this.lineNumber++;
+    if (++this.lineNumber > MOST_LINES) throw this.refuseLine('no LUT has this many lines');
+    if (start === end) return '';
     return this.decoder.decode(bytes.subarray(start, Math.min(end, start + LONGEST_LINE)));
   }
 

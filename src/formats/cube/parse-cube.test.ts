@@ -36,11 +36,17 @@ test.each<[string, string | Uint8Array]>([
 });
 
 test('a number reads as JavaScript reads it, however it is written', () => {
-  const number = fc.double({ min: -1e4, max: 1e4, noNaN: true });
+  const number = fc
+    .tuple(fc.integer(), fc.nat(20))
+    .map(([digits, places]) => digits / 10 ** places);
   const text = fc
     .tuple(number, fc.nat(40))
     .chain(([value, digits]) =>
-      fc.constantFrom(value.toFixed(digits), value.toExponential(digits)),
+      fc.constantFrom(
+        value.toFixed(digits),
+        value.toExponential(digits),
+        value.toExponential(digits).replace(/e./, '$&0'),
+      ),
     );
   fc.assert(
     fc.property(fc.tuple(text, text, text), (row) => {
@@ -106,6 +112,7 @@ test.each([
   ['Line 2: 3 values expected, 2 found', withFirstRow('0 0')],
   ['Line 2: 3 values expected, 4 found', withFirstRow('0 0 0 0')],
   ['The domain’s minimum must be below its maximum', `DOMAIN_MIN 0 1 0\n${cubeText()}`],
+  ['Line 1,000,001: no LUT has this many lines', '\n'.repeat(2_000_000)],
   ['The file is empty', ''],
 ])('"Unsupported LUT" comes with its cause: %s', async (cause, text) => {
   expect(await refusalIn('look.cube', text)).toBe(`Unsupported LUT: ${cause}`);

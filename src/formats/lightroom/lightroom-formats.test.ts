@@ -90,6 +90,8 @@ test.each<[string, RegExp, string | Uint8Array]>([
     /^File is not a valid preset/,
     `s = ${'{'.repeat(50_000)}${'}'.repeat(50_000)}`,
   ],
+  ['tags.xmp', /far more XML/, xmpText({ Vibrance: 5 }, '<a/>'.repeat(100_000))],
+  ['long.lrtemplate', /far longer/, lrtemplateText('1,'.repeat(1_100_000))],
 ])('%s is refused with its reason', async (name, refusal, content) => {
   expect(await refusalIn(name, content)).toMatch(refusal);
 });

@@ -1,10 +1,13 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { parse, type Chunk, type Expression, type TableConstructorExpression } from 'luaparse';
+import { MEGABYTE } from '../../domain/limits';
 import { invalidPreset, nothingToImport, quote } from '../refusals';
 import { DEEPEST_SETTING, groupAt, textAt, type Setting, type Settings } from './settings';
 
 /** A template wraps its settings in two tables. */
 const DEEPEST_TABLE = DEEPEST_SETTING + 2;
+/** A syntax tree takes up to 70 times its text in memory. A template is a few kilobytes. */
+const LONGEST_TEMPLATE = 2 * MEGABYTE;
 const BYTE_ORDER_MARK = /^\xEF\xBB\xBF/;
 /** Adobe's own titles read `ZSTR "$$$/AgDevelop/Templates/Sepia=Sepia"`. */
 const TRANSLATION_KEY = /^\$\$\$\/[^=]*=/;
@@ -45,6 +48,7 @@ function dataOf(node: Expression, depth: number): Setting {
 }
 
 function parseLua(bytes: Uint8Array): Chunk {
+  if (bytes.length > LONGEST_TEMPLATE) throw invalidPreset('It is far longer than any template');
   try {
     // Lua strings are bytes, escapes included, so each is decoded only after parsing.
     const source = strFromU8(bytes, true).replace(BYTE_ORDER_MARK, '');

@@ -6,6 +6,7 @@ import { keysLike, numberAt, textAt, without, type Setting, type Settings } from
 const FIRST_2012_VERSION = 6.6;
 const OLDER_KEYS =
   /^(Exposure|Brightness|Contrast|HighlightRecovery|FillLight|Shadows|Clarity|ToneCurve(Name|Red|Green|Blue)?)$/;
+const UNDATED_KEYS = /^(Exposure|Contrast|Highlights|Shadows|Whites|Blacks|Clarity)$/;
 
 /** Marks converted settings for the report. */
 export const OLDER_PROCESS_KEY = 'OlderProcessVersion';
@@ -56,13 +57,27 @@ function upgradeCurves(settings: Settings, isRaw: boolean): [string, Setting][] 
   return [...channels, ['ToneCurvePV2012', curveSetting(points)]];
 }
 
+function isOlder(settings: Settings): boolean {
+  const version = numberAt(settings, 'ProcessVersion');
+  if (version !== undefined) return version < FIRST_2012_VERSION;
+  return keysLike(settings, /2012|^(Highlights|Whites|Blacks)$/).length === 0;
+}
+
+/** Some tools write today's sliders without their year. */
+function withYears(settings: Settings): Settings {
+  if (keysLike(settings, /^(Exposure2012|Contrast2012|Brightness)$/).length > 0) return settings;
+  const dated = keysLike(settings, UNDATED_KEYS).map((key): [string, Setting] => [
+    `${key}2012`,
+    textAt(settings, key),
+  ]);
+  return new Map([...dated, ...without(settings, UNDATED_KEYS)]);
+}
+
 /** A file may hold the sliders of both processes; only those of its own version apply. */
 export function upgradeProcess(settings: Settings): Settings {
+  if (!isOlder(settings)) return without(withYears(settings), OLDER_KEYS);
   const current = without(settings, OLDER_KEYS);
-  const version = numberAt(settings, 'ProcessVersion');
-  const isOlder =
-    keysLike(settings, /2012/).length === 0 || (version ?? Infinity) < FIRST_2012_VERSION;
-  if (!isOlder || current.size === settings.size) return current;
+  if (current.size === settings.size) return settings;
   const isRaw = !settings.has('IncrementalTemperature');
   return new Map([
     ...current,

@@ -121,6 +121,12 @@ describe('settings that a recipe lacks', () => {
   });
 });
 
+test('sliders that another tool wrote without their year are not taken for older ones', () => {
+  expect(presetOf({ Contrast: 10, Highlights: -20, Shadows: 50 }).recipe.basic).toEqual(
+    presetOf({ Contrast2012: 10, Highlights2012: -20, Shadows2012: 50 }).recipe.basic,
+  );
+});
+
 describe('black and white', () => {
   test.each<Xmp>([
     [{ ConvertToGrayscale: 'True' }, ''],

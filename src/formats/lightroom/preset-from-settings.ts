@@ -17,7 +17,7 @@ function checkUsable(
   if (carried.length + approximated.length > 0) return;
   if (leftOut.length > 0) {
     const settings = leftOut.map((line) => line.setting).join(', ');
-    throw nothingToImport(`It holds only what a preset here cannot: ${settings}`);
+    throw nothingToImport(`None of its settings can be carried over: ${settings}`);
   }
   // A preset that names sliders and leaves them all at zero is a reset, which packs often include.
   if (!namesSliders) throw nothingToImport('It holds no Lightroom settings');

@@ -63,7 +63,8 @@ export function reportOn(settings: Settings): ImportReport {
     (monochrome ? COLOR_ONLY_KEYS : MONOCHROME_ONLY_KEYS).test(key),
   );
   const unreadable = used.filter((key) => isIn(taken, key) && !isReadable(settings, key));
-  const active = used.filter((key) => !idle.includes(key) && !unreadable.includes(key));
+  const setAside = new Set([...idle, ...unreadable]);
+  const active = used.filter((key) => !setAside.has(key));
   const unknown = active.filter(
     (key) =>
       !isIn([...taken, ...families.leftOut], key) && !silentKeys.some((keys) => keys.test(key)),

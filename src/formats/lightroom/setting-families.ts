@@ -7,7 +7,7 @@ export type Family = readonly [setting: string, keys: RegExp, note?: string];
 
 const IN_CURVES = 'Folded into the curves';
 const IN_LUT = 'Baked into a LUT';
-const OF_ONE_PHOTO = 'Belongs to the photo that it was made on';
+const OF_ONE_PHOTO = 'Fits only the photo it was made on';
 const NO_CONTROL = 'This app has no such control';
 
 export const COLOR_ONLY_KEYS = /^(Vibrance$|Saturation$|(Hue|Saturation|Luminance)Adjustment)/;
@@ -66,7 +66,7 @@ export const families: Readonly<Record<keyof ImportReport, readonly Family[]>> =
     [
       'Camera profile',
       /^(CameraProfile|Profile|ProfileName|Look|LookName|LookTable|RGBTable)$/,
-      'Only Lightroom can apply it',
+      'Needs Lightroom',
     ],
     ['Noise reduction', /^(LuminanceSmoothing|ColorNoiseReduction)$/, NO_CONTROL],
     ['Point color', /^(PointColors|ColorVariance)$/, NO_CONTROL],
@@ -75,7 +75,7 @@ export const families: Readonly<Record<keyof ImportReport, readonly Family[]>> =
     ['Automatic black-and-white mix', /^AutoGrayscaleMix$/, NO_CONTROL],
     ['Curve saturation', /^CurveRefineSaturation$/, NO_CONTROL],
     ['Grading blending', /^ColorGradeBlending$/, NO_CONTROL],
-    ['Sharpening radius, detail and masking', /^Sharpen/, NO_CONTROL],
+    ['Sharpening fine-tuning', /^Sharpen/, NO_CONTROL],
     ['Grain roughness', /^Grain(Frequency|Roughness)$/, NO_CONTROL],
     ['Vignette shape', /^PostCropVignette(Feather|Roundness|Style|HighlightContrast)$/, NO_CONTROL],
   ],

@@ -4,6 +4,8 @@ import { DEEPEST_SETTING, type Setting, type Settings } from './settings';
 
 const RDF = 'http://www.w3.org/1999/02/22-rdf-syntax-ns#';
 const CAMERA_RAW = 'http://ns.adobe.com/camera-raw-settings/1.0/';
+/** A parsed tag takes about 1 KB of memory. A preset has hundreds, and brushed masks thousands. */
+const MOST_TAGS_AND_ATTRIBUTES = 100_000;
 
 const childrenOf = (parent: Element, namespace: string): Element[] =>
   [...parent.children].filter((child) => child.namespaceURI === namespace);
@@ -35,6 +37,9 @@ function valueOf(element: Element, depth: number): Setting {
 function parseXml(text: string): Element[] {
   if (/<!(DOCTYPE|ENTITY)/i.test(text))
     throw invalidPreset('It declares XML entities, which XMP forbids');
+  if (text.split(/<|=\s*["']/, MOST_TAGS_AND_ATTRIBUTES).length === MOST_TAGS_AND_ATTRIBUTES) {
+    throw invalidPreset('It holds far more XML than any preset');
+  }
   try {
     // A fatal error throws. Lesser ones, such as a bare & in a name, would only be logged.
     const parser = new DOMParser({ locator: false, onError: (): void => undefined });

@@ -125,6 +125,11 @@ test('curves may be empty, unsorted or a single point, and a tint may leave out 
   });
 });
 
+test('a handle outside the frame comes to its edge', async () => {
+  const { recipe } = await read({ recipe: { gradient: { y1: -0.2 }, spotlight: { cx: 1.1 } } });
+  expect(recipe).toEqual({ gradient: { y1: 0 }, spotlight: { cx: 1 } });
+});
+
 test('a LUT with an empty recipe is a whole look at full amount, even in wrapped base64', async () => {
   const preset = await read({ lut: cubeInBase64.replace(/.{20}/g, '$&\r\n') });
   expect(preset.lut).toMatchObject({ bytes: cube, amount: 100 });

@@ -1,11 +1,18 @@
 import { type, type ArkErrors } from 'arktype';
 import { clamp } from '../../domain/numbers';
-import { basicParameters, groups } from '../../domain/recipe/parameters';
+import {
+  basicParameters,
+  gradientParameters,
+  groups,
+  spotlightParameters,
+  type Parameter,
+} from '../../domain/recipe/parameters';
 import { neutralRecipe, type PartialLook } from '../../domain/recipe/recipe';
 import { partialLookSchema } from '../../domain/recipe/schema';
 import { pickGroups } from '../../domain/recipe/values';
-import { invalidPreset } from '../refusals';
+import { keysOf, recordOf } from '../../domain/records';
 import { curveThrough } from '../curve-points';
+import { invalidPreset } from '../refusals';
 
 const LOWEST_KELVIN = 2000;
 const HIGHEST_KELVIN = 50_000;
@@ -44,11 +51,27 @@ const within =
     return { ...value, ...Object.fromEntries(named.map(([key, to]) => [key, to(value[key])])) };
   };
 
+/** For fields to which the format gives no range, such as a handle that lies outside the frame. */
+const clampedTo = (table: Readonly<Record<string, Parameter>>): Conversion =>
+  within(
+    recordOf(
+      keysOf(table),
+      (name): Conversion =>
+        (value) =>
+          typeof value === 'number' ? clamp(value, table[name].min, table[name].max) : value,
+    ),
+  );
+
+const { x1, y1, x2, y2, exposure } = gradientParameters;
+const { cx, cy, radius } = spotlightParameters;
+
 /** What the format allows beyond our own recipes: kelvin, loose curve points and half a tint. */
 const normalize = within({
   basic: within({ temperature: temperatureOffset }),
   curves: within({ luma: wholeCurve, r: wholeCurve, g: wholeCurve, b: wholeCurve }),
   grading: within({ shadows: wholeTint, highlights: wholeTint }),
+  gradient: clampedTo({ x1, y1, x2, y2, exposure }),
+  spotlight: clampedTo({ cx, cy, radius }),
 });
 
 export const firstFaultOf = (errors: ArkErrors): string => errors.summary.split('\n')[0];
