@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,9 +74,15 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
 }
 
 /** A sheet that needs no route of its own: it shows for as long as it is rendered. */
-export function ModalSheet(props: Props): ReactElement {
+export function ModalSheet({
+  visible,
+  onDismiss,
+  ...props
+}: Props & Pick<ModalProps, 'visible' | 'onDismiss'>): ReactElement {
   return (
     <Modal
+      visible={visible ?? true}
+      onDismiss={onDismiss}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
