@@ -8,6 +8,8 @@ const { standIns } = tsx.require('./server/stand-ins.ts', __filename);
 const root = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 
+// Metro spares one core, which on two would double the time of a first build.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 config.watchFolders = [root];
 config.resolver.assetExts.push('wasm', 'onnx');
 // SQLite's worker asks for its neighbors by bare file name.

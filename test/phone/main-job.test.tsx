@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { Skia } from '@shopify/react-native-skia';
 import { render } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
@@ -8,7 +8,11 @@ import { native, permission } from './support/native-modules';
 import { flatImage, middleColorOf } from './support/pictures';
 import { press, see } from './support/user';
 
+const TABS = ['Adjust', 'Curves', 'Color', 'Effects', 'Specials', 'Selective', 'Crop'];
 const IDENTITY_CUBE = 'LUT_3D_SIZE 2\n0 0 0\n1 0 0\n0 1 0\n1 1 0\n0 0 1\n1 0 1\n0 1 1\n1 1 1\n';
+
+const errors = jest.spyOn(console, 'error');
+afterEach(() => expect(errors).not.toHaveBeenCalled());
 
 const registered = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../index');
@@ -32,6 +36,7 @@ test('the phone entry goes from picking a photo to saving it with a look', async
   await press('Pick a photo');
   await press('Black & White');
   await press('Silver');
+  for (const tab of TABS) await press(new RegExp(`^${tab}(,|$)`));
   await press('Export');
   await press('Save');
   await see('Share');

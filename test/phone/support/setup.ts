@@ -1,4 +1,5 @@
 import { beforeEach, jest } from '@jest/globals';
+import { Skia } from '@shopify/react-native-skia';
 import { NativeModules } from 'react-native';
 import type { SqlValue } from '../../../src/ports/database';
 import { TestDatabase } from '../../support/test-database';
@@ -50,6 +51,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: square(100),
   };
 });
+
+// Native Skia reads the whole buffer under a view, and CanvasKit would hide that.
+const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
+Skia.Data.fromBytes = (bytes) => fromBytes(new Uint8Array(bytes.buffer));
 Object.assign(globalThis, { SkiaViewApi: { setJsiProperty: () => undefined } });
 
 beforeEach(() => {
