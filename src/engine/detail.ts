@@ -1,5 +1,6 @@
+import { chain, translation } from '../domain/matrix';
 import { longEdge } from '../domain/plane';
-import { blurred, stretched, withSteps, type Step } from './layer';
+import { blurred, stretched, withSteps, type Input, type Step } from './layer';
 import { signalStep } from './signal';
 import type { StageContext } from './stage';
 
@@ -36,9 +37,7 @@ const BROAD = `
 /** Hard edges count for less: they are sharp already, and would only grow a bright line. */
 const FINE = `
   float $measure(Place at) {
-    float2 across = float2($offset, 0.0);
-    float4 around = $photo.eval(at.pixel - across) + $photo.eval(at.pixel + across)
-                  + $photo.eval(at.pixel - across.yx) + $photo.eval(at.pixel + across.yx);
+    float4 around = $left + $right + $above + $below;
     float edge = 0.25 * (uneditedTone * around.a - luma(around.rgb));
     return $weight * edge / (1.0 + 14.0 * abs(edge));
   }
@@ -56,11 +55,21 @@ export function fineDetailStep(context: StageContext): Step {
   const radius = FINE_RADIUS * longEdge(context.size);
   // Whole pixels cost half as much to read. The weight makes up for the rounding.
   const offset = Math.max(1, Math.round(radius));
+  const { unedited } = context;
+  const beside = (across: number, down: number): Input => ({
+    ...unedited,
+    matrix: chain(translation(across * offset, down * offset), unedited.matrix),
+  });
   return signalStep(context, {
     name: 'fineDetail',
     range: 0.11,
     sksl: FINE,
-    uniforms: { offset, weight: radius / offset },
-    inputs: { photo: { ...context.unedited, reach: { x: offset, y: offset } } },
+    uniforms: { weight: radius / offset },
+    samples: {
+      left: beside(-1, 0),
+      right: beside(1, 0),
+      above: beside(0, -1),
+      below: beside(0, 1),
+    },
   });
 }

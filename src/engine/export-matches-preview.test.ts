@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
 import {
   examplePixels,
+  exported,
+  levelsAt,
   originalOf,
+  painted,
   recipeWith,
   renderer,
   resized,
@@ -14,20 +17,18 @@ import { applyPreset } from '../domain/recipe/applying';
 import { neutralRecipe } from '../domain/recipe/recipe';
 import { strongestEffects } from '../../test/support/strongest-effects';
 
-const photo = await examplePixels('interior', { width: 60, height: 40 });
+// A whole photo this small would be all edges, so this is one part of a larger one.
+const larger = await examplePixels('brushes', { width: 480, height: 320 });
+const photo = painted(60, 40, (x, y) => levelsAt(larger, x + 270, y + 100));
 const source = sourceOf(photo);
 
 test.each(builtInPresets)('an export of $name, shrunk, looks like its preview', async (preset) => {
   const recipe = applyPreset(neutralRecipe, preset);
   const { readRegion } = originalOf(photo);
-  const exported = await renderer.renderInTiles(
-    { source: { ...source, readRegion }, recipe },
-    source.size,
-    {},
-  );
+  const full = await exported(renderer, { source: { ...source, readRegion }, recipe });
   const size = scaleSize(source.size, 0.5);
   const preview = renderer.render({ source, recipe }, { size });
-  expect(meanDeltaE(await resized(exported, size), preview)).toBeLessThan(1.5);
+  expect(meanDeltaE(await resized(full, size), preview)).toBeLessThan(1.5);
 });
 
 test.each(Object.entries(strongestEffects))(

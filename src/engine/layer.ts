@@ -64,6 +64,8 @@ export interface Input {
   readonly filter: 'nearest' | 'linear' | 'cubic';
   /** How far from `at.pixel` the step samples: the overlap of tiles. Without it, anywhere. */
   readonly reach?: Point;
+  /** Where the step itself takes `at.pixel` before it samples, if anywhere. */
+  readonly detour?: Matrix;
 }
 
 /** The first step gets transparent black, so it takes its color from an input. */

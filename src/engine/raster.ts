@@ -1,8 +1,6 @@
 import type { ImageInfo, SkImage } from '@shopify/react-native-skia';
 import type { Pixels } from '../domain/pixels';
-import type { Point, Rect, Size } from '../domain/plane';
-import { checkpoint, type Work } from '../domain/work';
-import { allOf, tilesOf } from './regions';
+import type { Point, Size } from '../domain/plane';
 import { AlphaType, ColorType, type SkiaApi } from './skia';
 
 export const CHANNELS = 4;
@@ -45,20 +43,4 @@ export function pastePixels(target: Pixels, tile: Pixels, at: Point): void {
     const bytes = tile.data.subarray(row * rowBytes, (row + 1) * rowBytes);
     target.data.set(bytes, ((at.y + row) * target.width + at.x) * CHANNELS);
   }
-}
-
-/** Lets touches through between tiles, and can be cancelled there. */
-export async function pixelsInTiles(
-  size: Size,
-  edge: number,
-  work: Work,
-  pixelsOf: (tile: Rect) => Pixels,
-): Promise<Pixels> {
-  const pixels = blankPixels(size);
-  const tiles = tilesOf(allOf(size), edge);
-  for (const [index, tile] of tiles.entries()) {
-    await checkpoint(work, index / tiles.length);
-    pastePixels(pixels, pixelsOf(tile), tile);
-  }
-  return pixels;
 }

@@ -2,8 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Pixels } from '../domain/pixels';
 import { longEdge, type Rect, type Size } from '../domain/plane';
 import type { Work } from '../domain/work';
-import { pixelsInTiles, pixelsOfImage } from './raster';
-import { allOf, overlap, tilesOf } from './regions';
+import { blankPixels, pastePixels, pixelsOfImage } from './raster';
+import { allOf, overlap, tilesOf, visitTiles } from './regions';
 import type { Original } from './scene';
 import { BlendMode, FilterMode, MipmapMode, type SkiaApi } from './skia';
 
@@ -66,22 +66,20 @@ export function reducedImage(
 }
 
 /** All of `reducedImage`, letting touches through on the way. */
-export const reducedPixels = (
+export async function reducedPixels(
   skia: SkiaApi,
   original: Original,
   factor: number,
   work: Work,
-): Promise<Pixels> =>
-  pixelsInTiles(
-    reducedSize(original.size, factor),
-    Math.ceil((2 * READ_EDGE) / factor),
-    work,
-    (tile) => {
-      const image = reducedImage(skia, original, factor, tile);
-      try {
-        return pixelsOfImage(image);
-      } finally {
-        image.dispose();
-      }
-    },
-  );
+): Promise<Pixels> {
+  const pixels = blankPixels(reducedSize(original.size, factor));
+  await visitTiles(pixels, Math.ceil((2 * READ_EDGE) / factor), work, (tile) => {
+    const image = reducedImage(skia, original, factor, tile);
+    try {
+      pastePixels(pixels, pixelsOfImage(image), tile);
+    } finally {
+      image.dispose();
+    }
+  });
+  return pixels;
+}

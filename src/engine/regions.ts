@@ -1,7 +1,8 @@
 import { cornersOf } from '../domain/crop/picture';
-import { mapPoint } from '../domain/matrix';
+import { chain, identityMatrix, mapPoint } from '../domain/matrix';
 import { clamp } from '../domain/numbers';
 import type { Point, Rect, Size } from '../domain/plane';
+import { checkpoint, type Work } from '../domain/work';
 import type { Input } from './layer';
 
 /** How many pixels past the sampled point each filter reads. */
@@ -64,6 +65,20 @@ export function tilesOf(region: Rect, edge: number): Rect[] {
   return tiles;
 }
 
+/** Lets touches through between tiles, and can be cancelled there. */
+export async function visitTiles(
+  size: Size,
+  edge: number,
+  work: Work,
+  visit: (tile: Rect) => void,
+): Promise<void> {
+  const tiles = tilesOf(allOf(size), edge);
+  for (const [index, tile] of tiles.entries()) {
+    await checkpoint(work, index / tiles.length);
+    visit(tile);
+  }
+}
+
 /** Whole pixels round `values`, inside 0…`extent`, and never none. */
 function spanOf(values: number[], margin: number, extent: number): [start: number, length: number] {
   const start = clamp(Math.floor(Math.min(...values)) - margin, 0, extent - 1);
@@ -72,9 +87,11 @@ function spanOf(values: number[], margin: number, extent: number): [start: numbe
 }
 
 /** The part of an input's layer that it takes to draw `region`. */
-export function footprintOf({ layer, matrix, filter, reach }: Input, region: Rect): Rect {
+export function footprintOf(input: Input, region: Rect): Rect {
+  const { layer, matrix, filter, reach, detour = identityMatrix } = input;
   if (!reach) return allOf(layer.size);
-  const corners = cornersOf(widened(region, reach)).map((corner) => mapPoint(matrix, corner));
+  const toLayer = chain(detour, matrix);
+  const corners = cornersOf(widened(region, reach)).map((corner) => mapPoint(toLayer, corner));
   const [across, down] = [corners.map((corner) => corner.x), corners.map((corner) => corner.y)];
   const [x, width] = spanOf(across, FILTER_REACH[filter], layer.size.width);
   const [y, height] = spanOf(down, FILTER_REACH[filter], layer.size.height);

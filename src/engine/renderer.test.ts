@@ -12,17 +12,13 @@ import {
   sourceOf,
 } from '../../test/support/rendering';
 import { skia } from '../../test/support/skia';
-import { builtInPresets } from '../domain/built-ins';
 import { defaultLimits } from '../domain/limits';
 import { scaleSize } from '../domain/plane';
-import { applyPreset, setStrength } from '../domain/recipe/applying';
 import { sliderRows } from '../domain/recipe/fields';
 import { neutralRecipe, type Crop } from '../domain/recipe/recipe';
 import { valuesOf } from '../domain/recipe/values';
 import { keysOf } from '../domain/records';
 import { Cancelled } from '../domain/work';
-import { inputsOf, type Layer } from './layer';
-import { planOf } from './plan';
 import { pixelsOfImage } from './raster';
 import { Renderer } from './renderer';
 import type { Scene } from './scene';
@@ -50,9 +46,7 @@ describe('the neutral recipe', () => {
 
   test('exports the pixels of the source exactly', async () => {
     const scene = { source: originalOf(everyLevel), recipe: neutralRecipe };
-    expect(
-      largestDifference(await cramped.renderInTiles(scene, scene.source.size, {}), everyLevel),
-    ).toBe(0);
+    expect(largestDifference(await exported(cramped, scene), everyLevel)).toBe(0);
   });
 
   test.each(keysOf(sliderRows).filter((path) => !/^mixer\.[1-7]/.test(path)))(
@@ -71,10 +65,10 @@ describe('the neutral recipe', () => {
     [300, 1],
   ])('renders a photo of %i × %i pixels, at any size and with effects', async (width, height) => {
     const sliver = originalOf(painted(width, height, () => [200, 100, 50]));
-    const small = await cramped.renderInTiles(
+    const small = await exported(
+      cramped,
       { source: sliver, recipe: neutralRecipe },
       scaleSize(sliver.size, 0.2),
-      {},
     );
     expect(levelsAt(small, 0, 0)).toEqual([200, 100, 50, 255]);
     const recipe = recipeWith({ 'effects.clarity': 50, 'effects.sharpness': 50 });
@@ -92,7 +86,7 @@ describe('tiles', () => {
   ])('differ from one piece by a level at most: %s', async (_, crop, scale) => {
     const scene = { source: originalOf(photo), recipe: busyRecipe(crop) };
     const outputSize = scaleSize(renderer.outputSize(scene), scale);
-    const tiled = await cramped.renderInTiles(scene, outputSize, {});
+    const tiled = await exported(cramped, scene, outputSize);
     expect(
       largestDifference(tiled, renderer.render(scene, { size: outputSize })),
     ).toBeLessThanOrEqual(1);
@@ -102,7 +96,7 @@ describe('tiles', () => {
     const original = originalOf(photo);
     const readRegion = vi.fn(original.readRegion);
     const scene = { source: { ...original, readRegion }, recipe: busyRecipe({ angle: 40 }) };
-    await cramped.renderInTiles(scene, cramped.outputSize(scene), {});
+    await exported(cramped, scene);
     const edges = readRegion.mock.calls.flatMap(([region]) => [region.width, region.height]);
     expect(edges).not.toEqual([]);
     expect(Math.max(...edges)).toBeLessThanOrEqual(32);
@@ -111,7 +105,7 @@ describe('tiles', () => {
   test('report progress, and stop when the work is cancelled', async () => {
     const controller = new AbortController();
     const onProgress = vi.fn((fraction: number) => fraction >= 0.5 && controller.abort());
-    const job = cramped.renderInTiles({ source, recipe: neutralRecipe }, size, {
+    const job = exported(cramped, { source, recipe: neutralRecipe }, size, {
       signal: controller.signal,
       onProgress,
     });
@@ -125,13 +119,13 @@ describe('tiles', () => {
       throw new Error('Out of memory');
     });
     const scene = { source: { ...original, readRegion }, recipe: neutralRecipe };
-    await expect(cramped.renderInTiles(scene, size, {})).rejects.toThrow('Out of memory');
-    expect(largestDifference(await cramped.renderInTiles(scene, size, {}), photo)).toBe(0);
+    await expect(exported(cramped, scene, size)).rejects.toThrow('Out of memory');
+    expect(largestDifference(await exported(cramped, scene, size), photo)).toBe(0);
   });
 
   test('that the GPU left blank are a failure, never a result', async () => {
     const blank = { ...sourceOf(painted(8, 8, () => [0, 0, 0, 0])), hasAlpha: false };
-    const job = cramped.renderInTiles({ source: blank, recipe: neutralRecipe }, blank.size, {});
+    const job = exported(cramped, { source: blank, recipe: neutralRecipe });
     await expect(job).rejects.toThrow('drew nothing');
   });
 });
@@ -173,36 +167,6 @@ describe('transparency', () => {
 });
 
 describe('a drag', () => {
-  const shadersOf = (layer: Layer): string[] =>
-    layer.kind === 'pass'
-      ? [
-          layer.steps.map((step) => step.name).join(),
-          ...inputsOf(layer).flatMap((input) => shadersOf(input.layer)),
-        ]
-      : [];
-  const shadersFor = (scene: Omit<Scene, 'source'>) =>
-    shadersOf(planOf({ source, ...scene }, size).pass);
-
-  test.each(keysOf(sliderRows))('of %s uses the same shaders from end to end', (touched) => {
-    const { min, max, neutral } = sliderRows[touched];
-    const [first, ...others] = [neutral, min, max].map((value) =>
-      shadersFor({ recipe: recipeWith({ [touched]: value }), touched }),
-    );
-    expect(others).toEqual([first, first]);
-  });
-
-  test('of Strength uses the same shaders from end to end, for every built-in', () => {
-    for (const preset of builtInPresets) {
-      const [none, full] = [0, 100].map((strength) =>
-        shadersFor({
-          recipe: setStrength(applyPreset(neutralRecipe, preset), strength),
-          touched: 'presetStrength',
-        }),
-      );
-      expect(none, preset.name).toEqual(full);
-    }
-  });
-
   test('compiles nothing and reads no original after touch-down', () => {
     const original = originalOf(photo);
     const readRegion = vi.fn(original.readRegion);

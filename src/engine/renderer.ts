@@ -1,12 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Pixels, Rgb } from '../domain/pixels';
-import type { Rect, Size } from '../domain/plane';
+import type { Point, Rect, Size } from '../domain/plane';
 import type { Work } from '../domain/work';
 import { mapColors, type ColorLook } from './color-list';
 import type { Pass } from './layer';
 import { Painter, type RenderLimits } from './painter';
 import { outputSizeOf, planOf, type Layout, type Plan } from './plan';
-import { pixelsInTiles } from './raster';
+import { blankPixels, pastePixels } from './raster';
 import { allOf, tilesOf } from './regions';
 import type { Scene } from './scene';
 import { AlphaType, type SkiaApi } from './skia';
@@ -61,15 +61,26 @@ export class Renderer {
     return this.pixelsOf(planOf(scene, size), region);
   }
 
-  /** For exports: lets touches through between tiles, and can be cancelled. */
   async renderInTiles(scene: Scene, size: Size, work: Work): Promise<Pixels> {
+    const pixels = blankPixels(size);
+    await this.eachTile(scene, size, work, (tile, at) => pastePixels(pixels, tile, at));
+    return pixels;
+  }
+
+  /** For exports: lets touches through between tiles, and can be cancelled. */
+  async eachTile(
+    scene: Scene,
+    size: Size,
+    work: Work,
+    use: (tile: Pixels, at: Point) => void,
+  ): Promise<void> {
     const plan = planOf(scene, size);
     const { tileEdge } = this.limits;
     const isFixed = size.width * size.height > TILES_WORTH_A_SHADER * tileEdge ** 2;
     const pass = { ...plan.pass, isFixed };
     // A smaller export reads several pixels of the source for each of its own.
     const edge = size.width < outputSizeOf(scene).width ? Math.ceil(tileEdge / 2) : tileEdge;
-    return pixelsInTiles(size, edge, work, (tile) => this.pixelsOf({ ...plan, pass }, tile));
+    await visitTiles(size, edge, work, (tile) => use(this.pixelsOf({ ...plan, pass }, tile), tile));
   }
 
   /** For a picture that no recipe describes, such as a mask. The pixels are premultiplied. */

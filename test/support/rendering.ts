@@ -9,8 +9,9 @@ import type { Pixels, Rgb } from '../../src/domain/pixels';
 import type { Rect, Size } from '../../src/domain/plane';
 import { neutralRecipe, type Recipe, type Values } from '../../src/domain/recipe/recipe';
 import { withValues } from '../../src/domain/recipe/values';
+import type { Work } from '../../src/domain/work';
 import { loadLut, packLut, type LutAtlas } from '../../src/engine/lut-atlas';
-import { imageFromPixels } from '../../src/engine/raster';
+import { blankPixels, imageFromPixels, pastePixels } from '../../src/engine/raster';
 import { reducedImage } from '../../src/engine/reduce';
 import { Renderer } from '../../src/engine/renderer';
 import type { Scene, Source } from '../../src/engine/scene';
@@ -69,6 +70,18 @@ export const lutOf = (size: number, look: (color: Rgb) => Rgb): LutAtlas =>
 /** At full size. */
 export const rendered = (scene: Scene): Pixels =>
   renderer.render(scene, { size: renderer.outputSize(scene) });
+
+/** By tiles, as an export is made. */
+export async function exported(
+  tiler: Renderer,
+  scene: Scene,
+  size: Size = tiler.outputSize(scene),
+  work: Work = {},
+): Promise<Pixels> {
+  const pixels = blankPixels(size);
+  await tiler.eachTile(scene, size, work, (tile, at) => pastePixels(pixels, tile, at));
+  return pixels;
+}
 
 export const edited = (pixels: Pixels, values: Values): Pixels =>
   rendered({ source: sourceOf(pixels), recipe: recipeWith(values) });

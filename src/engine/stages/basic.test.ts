@@ -1,4 +1,5 @@
 import { convertRgbToHsv } from 'culori/fn';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   chromaOf,
@@ -13,12 +14,14 @@ import {
 import type { Rgb } from '../../domain/pixels';
 import { basicParameters } from '../../domain/recipe/parameters';
 import { neutralRecipe, type Basic } from '../../domain/recipe/recipe';
-import { keysOf } from '../../domain/records';
+import { valuesOf } from '../../domain/recipe/values';
+import { keysOf, recordOf } from '../../domain/records';
 import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../domain/srgb';
 
 const ramp = Array.from({ length: 128 }, (_, step) => gray(step / 127));
 const SKIN: Rgb = [0.8, 0.62, 0.5];
 const HAZE: Rgb = [0.5, 0.62, 0.8];
+const lightnessOf = (color: Rgb) => toEncoded(luminanceOf(mapRgb(color, toLinear)));
 const hueOf = ([r, g, b]: Rgb) => convertRgbToHsv({ r, g, b }).h!;
 
 /** For each slider, something that must grow with it. A new slider does not compile without one. */
@@ -64,12 +67,26 @@ describe.each(keysOf(basicParameters))('%s', (name) => {
 
   if (group === 'color') {
     test('keeps luminance', () => {
-      const lightness = (color: Rgb) => toEncoded(luminanceOf(mapRgb(color, toLinear)));
       const stone: Rgb = [0.5, 0.48, 0.42];
       for (const value of [min, max])
-        expect(Math.abs(lightness(at(value, stone)[0]) - lightness(stone))).toBeLessThan(0.015);
+        expect(Math.abs(lightnessOf(at(value, stone)[0]) - lightnessOf(stone))).toBeLessThan(0.015);
     });
   }
+});
+
+test('no mix of sliders turns a lighter gray darker', () => {
+  const sliders = fc.record(
+    recordOf(keysOf(basicParameters), (name) =>
+      fc.integer({ min: -10, max: 10 }).map((tenths) => (basicParameters[name].max * tenths) / 10),
+    ),
+  );
+  fc.assert(
+    fc.property(sliders, (basic) => {
+      const tones = mapped(valuesOf({ basic }), ...ramp).map(lightnessOf);
+      const falls = tones.slice(1).map((tone, index) => tones[index] - tone);
+      expect(Math.max(...falls)).toBeLessThan(0.5 / 255);
+    }),
+  );
 });
 
 describe('exposure', () => {

@@ -1,5 +1,5 @@
 import { cornersOf } from '../../domain/crop/picture';
-import { chain, mapPoint, scaling, type Matrix } from '../../domain/matrix';
+import { chain, identityMatrix, mapPoint, scaling, type Matrix } from '../../domain/matrix';
 import { distance, type Size } from '../../domain/plane';
 import { aligned, bitmapOf, passOf, type Input, type Layer, type Step } from '../layer';
 import { serialOf } from '../layer-cache';
@@ -15,12 +15,22 @@ const MOST_CUBIC_DENSITY = 1.2;
 const MOST_SHRINK_DENSITY = 2.4;
 /** In pixels. A frame that is this close to the source's grid is copied, not resampled. */
 const GRID_TOLERANCE = 0.01;
+/** In pixels drawn. */
+const OUTER_RING = 1.3;
 
 const COPY = `
   float4 $apply(float4 color, Place at) {
     color = unpremultiplied($photo);
     uneditedTone = luma(color.rgb);
     return color;
+  }
+`;
+
+/** Points are rounded, so that they do not depend on the tile that a pixel is drawn in. */
+const INTERPOLATE = `
+  float4 $apply(float4 color, Place at) {
+    float2 point = project($matrix, floor(at.pixel) + 0.5);
+    return unpremultiplied($photo.eval(floor(point * 64.0 + 0.5) / 64.0));
   }
 `;
 
@@ -34,7 +44,7 @@ const SHRINK = `
 
   float4 $apply(float4 color, Place at) {
     float4 inner = $ringOf(at.pixel, float2(0.27, 0.27));
-    float4 outer = $ringOf(at.pixel, float2(1.3, 0.0));
+    float4 outer = $ringOf(at.pixel, float2(${OUTER_RING}, 0.0));
     return unpremultiplied(inner + 0.22 * (inner - outer));
   }
 `;
@@ -42,11 +52,29 @@ const SHRINK = `
 export const copyStep = (photo: Input): Step => ({ name: 'copy', sksl: COPY, samples: { photo } });
 
 /** The original is read a piece at a time. The preview and its halves are kept whole. */
-const through = (layer: Layer, matrix: Matrix, filter: Input['filter']): Input => ({
+const through = (
+  layer: Layer,
+  matrix: Matrix,
+  filter: Input['filter'],
+  reach: number = 0,
+): Input => ({
   layer,
   matrix,
   filter,
-  reach: layer.kind === 'generated' ? { x: 0, y: 0 } : undefined,
+  reach: layer.kind === 'generated' ? { x: reach, y: reach } : undefined,
+});
+
+const interpolateStep = (layer: Layer, matrix: Matrix): Step => ({
+  name: 'interpolate',
+  sksl: INTERPOLATE,
+  uniforms: { matrix },
+  inputs: { photo: { ...through(layer, identityMatrix, 'cubic'), detour: matrix } },
+});
+
+const shrinkStep = (layer: Layer, matrix: Matrix): Step => ({
+  name: 'shrink',
+  sksl: SHRINK,
+  inputs: { photo: through(layer, matrix, 'linear', OUTER_RING) },
 });
 
 /** The greatest anywhere in the frame: perspective packs the far edge more tightly. */
@@ -81,11 +109,8 @@ function resampled(layer: Layer, matrix: Matrix, size: Size, isMoving: boolean =
     return resampled(halved(layer), chain(matrix, scaling(0.5, 0.5)), size, isMoving);
   }
   if (isMoving) return through(layer, matrix, 'linear');
-  const step =
-    density > MOST_CUBIC_DENSITY
-      ? { name: 'shrink', sksl: SHRINK, inputs: { photo: through(layer, matrix, 'linear') } }
-      : copyStep(through(layer, matrix, 'cubic'));
-  return aligned(passOf(size, step));
+  const stepOf = density > MOST_CUBIC_DENSITY ? shrinkStep : interpolateStep;
+  return aligned(passOf(size, stepOf(layer, matrix)));
 }
 
 function croppedOriginal(original: Original, toOriginal: Matrix, size: Size): Input {

@@ -31,7 +31,8 @@ const MIXER = `
     float3 change = $table.eval(float2(hue)).rgb;
 
     float3 rgb = color.rgb;
-    rgb += (brightest(rgb) - darkest(rgb)) * ($pureColor(hue + change.x) - pure);
+    float turning = min(brightest(rgb) - darkest(rgb), 4.0 * chroma);
+    rgb += turning * ($pureColor(hue + change.x) - pure);
     rgb = saturate(mix(float3(grayOf(rgb)), rgb, 1.0 + change.y));
 
     // The hue of a near gray is mostly noise, so its luminance is left alone.

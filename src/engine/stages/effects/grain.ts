@@ -44,7 +44,7 @@ const GRAIN = `
 `;
 
 /** What is left of noise when a pixel averages this many of its cells across. */
-const visibility = (cellsPerPixel: number): number => 1 / (1 + 0.9 * cellsPerPixel ** 2);
+const visibility = (cellsPerPixel: number): number => 1 / (1 + 0.85 * cellsPerPixel ** 3);
 
 function patternOf(grainSize: number, size: Size): Signal {
   const grainsPerPixel = MOST_GRAINS / SIZE_RANGE ** scaled(grainSize, 1) / longEdge(size);
