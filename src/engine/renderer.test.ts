@@ -2,6 +2,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import {
   edited,
   examplePixels,
+  exported,
   largestDifference,
   levelsAt,
   originalOf,

@@ -7,7 +7,7 @@ import type { Pass } from './layer';
 import { Painter, type RenderLimits } from './painter';
 import { outputSizeOf, planOf, type Layout, type Plan } from './plan';
 import { blankPixels, pastePixels } from './raster';
-import { allOf, tilesOf } from './regions';
+import { allOf, visitTiles } from './regions';
 import type { Scene } from './scene';
 import { AlphaType, type SkiaApi } from './skia';
 

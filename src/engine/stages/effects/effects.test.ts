@@ -36,7 +36,7 @@ const patchOf = (
 describe.each([
   { path: 'effects.clarity', texture: painted(200, 2, (x) => (x % 8 < 4 ? 120 : 136)) },
   { path: 'effects.sharpness', texture: painted(3000, 1, (x) => (x % 4 < 2 ? 124 : 132)) },
-])('$path', ({ path, texture }) => {
+] as const)('$path', ({ path, texture }) => {
   test('strengthens texture, and leaves a flat area as it is', () => {
     expect(spreadOf(edited(texture, { [path]: 100 }))).toBeGreaterThan(2 * spreadOf(texture));
     expect(largestDifference(edited(flat(90), { [path]: 100 }), flat(90))).toBe(0);
