@@ -3,7 +3,7 @@ import type { Pixels } from '../domain/pixels';
 import { longEdge, type Rect, type Size } from '../domain/plane';
 import type { Work } from '../domain/work';
 import { blankPixels, pastePixels, pixelsOfImage } from './raster';
-import { allOf, overlap, tilesOf, visitTiles } from './regions';
+import { allOf, enlarged, overlap, tilesOf, visitTiles } from './regions';
 import type { Original } from './scene';
 import { BlendMode, FilterMode, MipmapMode, type SkiaApi } from './skia';
 
@@ -18,13 +18,6 @@ export const reductionTo = (size: Size, edge: number): number =>
 export const reducedSize = ({ width, height }: Size, factor: number): Size => ({
   width: Math.max(1, Math.floor(width / factor)),
   height: Math.max(1, Math.floor(height / factor)),
-});
-
-const enlarged = ({ x, y, width, height }: Rect, factor: number): Rect => ({
-  x: x * factor,
-  y: y * factor,
-  width: width * factor,
-  height: height * factor,
 });
 
 /**

@@ -17,6 +17,13 @@ export const widened = (region: Rect, by: Point): Rect => ({
   height: region.height + 2 * by.y,
 });
 
+export const enlarged = ({ x, y, width, height }: Rect, factor: number): Rect => ({
+  x: x * factor,
+  y: y * factor,
+  width: width * factor,
+  height: height * factor,
+});
+
 export const contains = (outer: Rect, inner: Rect): boolean =>
   outer.x <= inner.x &&
   outer.y <= inner.y &&
