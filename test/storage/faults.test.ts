@@ -43,7 +43,7 @@ const operations: Record<string, (phone: LibraryPhone) => Promise<unknown>> = {
     await adoptMask(editor, mask).finally(() => editor.close());
     await phone.library.saved();
   },
-  'a duplicate': (phone) => phone.library.duplicate(seriesOf(phone)[0]),
+  'duplicating a series': (phone) => phone.library.duplicate(seriesOf(phone)),
   'deleting an edit': (phone) => phone.library.delete([seriesOf(phone)[0]]),
   'deleting a series': (phone) => phone.library.delete(seriesOf(phone)),
   'a batch': (phone) =>

@@ -51,7 +51,7 @@ export const BatchBar = observer(function BatchBar({ selection }: Props): ReactE
   const { collection, library, notices } = useApp();
   const [sheet, setSheet] = useState<'preset' | 'crop' | null>(null);
   const { ids } = selection;
-  const act = useEditActions(ids);
+  const act = useEditActions(ids, selection);
   const closeSheet = (): void => setSheet(null);
 
   const paste = async (): Promise<void> => {
@@ -62,10 +62,6 @@ export const BatchBar = observer(function BatchBar({ selection }: Props): ReactE
       detail: 'Hold an edit and choose Copy adjustments.',
     });
   };
-  const remove = async (): Promise<void> => {
-    await act.delete();
-    if (selection.edits.length === 0) selection.end();
-  };
 
   const buttons: BarButtonProps[] = [
     { label: 'Preset', name: 'Apply preset', icon: Blend, onPress: () => setSheet('preset') },
@@ -75,7 +71,7 @@ export const BatchBar = observer(function BatchBar({ selection }: Props): ReactE
       ? { label: 'Duplicate', icon: CopyPlus, onPress: act.duplicate }
       : { label: 'Match', icon: SunMedium, onPress: act.match },
     { label: 'Export', icon: Share, onPress: act.export },
-    { label: 'Delete', icon: Trash, onPress: remove },
+    { label: 'Delete', icon: Trash, onPress: act.delete },
   ];
   const disabled = ids.length === 0 || library.batches.isWorking;
   return (

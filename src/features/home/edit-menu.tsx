@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { countOf } from '../../domain/count-of';
 import type { EditSummary } from '../../domain/edit';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';
@@ -18,6 +19,7 @@ interface Props {
   readonly onClose: () => void;
 }
 
+/** Held on a selected edit, it acts on the whole selection. */
 export const EditMenu = observer(function EditMenu({
   edit,
   selection,
@@ -25,23 +27,30 @@ export const EditMenu = observer(function EditMenu({
 }: Props): ReactElement {
   const { id } = edit;
   const fault = useApp().library.availability.faultOf(id);
-  const act = useEditActions([id]);
+  const ids = selection.has(id) ? selection.ids : [id];
+  const act = useEditActions(ids, selection);
   const remove: MenuAction = { label: 'Delete', icon: Trash, run: act.delete, destructive: true };
-  const others: MenuAction[] = [
+  const forOne: MenuAction[] = [
     { label: 'Select', icon: CircleCheck, run: () => selection.start([...selection.ids, id]) },
     {
       label: 'Copy adjustments',
       icon: Copy,
       run: () => router.navigate(`/sheets/copy?edit=${id}`),
     },
+  ];
+  const forAny: MenuAction[] = [
     { label: 'Duplicate', icon: CopyPlus, run: act.duplicate },
     { label: 'Export', icon: Share, run: act.export },
+    remove,
   ];
+  if (ids.length > 1) {
+    return <ActionMenu title={countOf(ids.length, 'edit')} actions={forAny} onClose={onClose} />;
+  }
   const allowsOnlyDeleting = fault === 'originalMissing' || fault === 'damaged';
   return (
     <ActionMenu
       title={edit.name}
-      actions={allowsOnlyDeleting ? [remove] : [...others, remove]}
+      actions={allowsOnlyDeleting ? [remove] : [...forOne, ...forAny]}
       onClose={onClose}
     />
   );

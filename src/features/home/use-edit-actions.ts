@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { BatchAction } from '../../domain/batch-actions';
 import { useApp } from '../../state/app-context';
+import type { Selection } from '../../state/library/selection';
 
 interface EditActions {
   readonly apply: (action: BatchAction) => Promise<void>;
@@ -11,7 +12,7 @@ interface EditActions {
 }
 
 /** What Home can do to some edits. Each action tells the user if it fails. */
-export function useEditActions(ids: readonly string[]): EditActions {
+export function useEditActions(ids: readonly string[], selection: Selection): EditActions {
   const { library, notices } = useApp();
   const attempt = (job: Promise<unknown>, failure: string): Promise<void> =>
     job.then(
@@ -21,10 +22,12 @@ export function useEditActions(ids: readonly string[]): EditActions {
   const params = { ids: ids.join() };
   return {
     apply: (action) => attempt(library.batches.apply(ids, action), 'Couldn’t change these photos'),
-    duplicate: () =>
-      attempt(Promise.all(ids.map((id) => library.duplicate(id))), 'Couldn’t duplicate'),
+    duplicate: () => attempt(library.duplicate(ids), 'Couldn’t duplicate'),
     match: () => router.navigate({ pathname: '/match', params }),
     export: () => router.navigate({ pathname: '/sheets/export', params }),
-    delete: () => attempt(library.delete(ids), 'Couldn’t delete'),
+    delete: async () => {
+      await attempt(library.delete(ids), 'Couldn’t delete');
+      if (selection.edits.length === 0) selection.end();
+    },
   };
 }

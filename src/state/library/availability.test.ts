@@ -16,7 +16,7 @@ describe('Original missing', () => {
     const { library, photoLibrary, id } = await phoneWithEdit();
     photoLibrary.originals.clear();
     await expect(library.open(id)).rejects.toThrow('Original missing');
-    await expect(library.duplicate(id)).rejects.toThrow('Original missing');
+    await expect(library.duplicate([id])).rejects.toThrow('Original missing');
     await expect(library.batches.apply([id], cropAction('1:1'))).rejects.toThrow(
       'Nothing was changed',
     );
@@ -83,7 +83,7 @@ describe('a lost copy', () => {
 
   test('on a new phone is never "missing", and Find photos relinks every edit by hash', async () => {
     const old = await phoneWithEdit();
-    const ids = [old.id, await old.library.duplicate(old.id), ...(await old.pick(2))];
+    const ids = [old.id, ...(await old.library.duplicate([old.id])), ...(await old.pick(2))];
     old.lose('local/');
     const phone = await libraryPhone({ database: old.disk.database, files: old.disk.files });
     const { library, services } = phone;

@@ -1,5 +1,5 @@
 import { computed, makeObservable, observable, runInAction } from 'mobx';
-import type { Edit, EditSummary } from '../../domain/edit';
+import type { Edit, Origin } from '../../domain/edit';
 import { EditUnavailable, type EditFault } from '../../domain/edit-fault';
 import { readInstallId } from '../../storage/install-id';
 import type { Core } from '../core';
@@ -52,19 +52,32 @@ export class Availability {
 
   /** Drops the edits that can only be deleted. */
   async withOriginals(ids: readonly string[]): Promise<string[]> {
-    await Promise.all(ids.map((id) => this.check(id)));
-    return ids.filter((id) => this.faultOf(id) !== 'originalMissing');
+    const isMissing = await this.missingTest();
+    const kept: string[] = [];
+    for (const id of ids) {
+      const edit = this.edits.find(id);
+      if (edit && (await isMissing(edit))) this.note(id, 'originalMissing');
+      else kept.push(id);
+    }
+    return kept;
+  }
+
+  private async isOriginalMissing(origin: Origin): Promise<boolean> {
+    return (await this.missingTest())(origin);
   }
 
   /** Limited access hides photos too, and another install's id may never have been known here. */
-  private async isOriginalMissing({ assetId, installId }: EditSummary): Promise<boolean> {
+  private async missingTest(): Promise<(origin: Origin) => Promise<boolean>> {
     const { services } = this.core;
-    return (
+    const [access, thisInstall] = await Promise.all([
+      services.photoLibrary.access(),
+      readInstallId(services),
+    ]);
+    return async ({ assetId, installId }) =>
+      access === 'full' &&
+      installId === thisInstall &&
       assetId !== null &&
-      (await services.photoLibrary.access()) === 'full' &&
-      !(await services.photoLibrary.has(assetId)) &&
-      installId === (await readInstallId(services))
-    );
+      !(await services.photoLibrary.has(assetId));
   }
 
   private note(id: string, fault: EditFault | undefined): void {

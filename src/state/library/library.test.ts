@@ -106,7 +106,7 @@ describe('changing', () => {
     const phone = await libraryPhone();
     const [first, second] = await phone.pick(1, 2);
     await phone.change(first, exposed(1));
-    const copy = await phone.library.duplicate(first);
+    const [copy] = await phone.library.duplicate([first]);
     await phone.change(first, exposed(2));
     expect(await phone.recipeOf(copy)).toEqual(exposed(1));
     expect(phone.library.seriesOf(copy).map(({ id }) => id)).toEqual([first, copy, second]);
@@ -131,7 +131,7 @@ describe('deleting', () => {
     let phone = await libraryPhone();
     const [id] = await phone.pick(1);
     await phone.library.thumbnails.refresh(id);
-    const copy = await phone.library.duplicate(id);
+    const [copy] = await phone.library.duplicate([id]);
     await phone.library.delete([id]);
     phone = await libraryPhone(phone.disk);
     expect(await phone.storage.files.listAll()).toHaveLength(3);

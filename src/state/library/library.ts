@@ -1,12 +1,12 @@
 import { countOf } from '../../domain/count-of';
 import { shapeOf, type Edit, type EditSummary } from '../../domain/edit';
-import { editFaults } from '../../domain/edit-fault';
+import { editFaults, EditUnavailable } from '../../domain/edit-fault';
 import { neutralRecipe, type Recipe } from '../../domain/recipe/recipe';
 import type { Problem } from '../../domain/refusal';
 import type { EditGroup } from '../../domain/series';
 import type { PhotoAccess, PickedPhoto } from '../../ports/photo-library';
 import { readBatchLabel } from '../../storage/edits/batch-rows';
-import { insertEdit, listEdits, setDeletedAt } from '../../storage/edits/edit-rows';
+import { insertEdits, listEdits, setDeletedAt } from '../../storage/edits/edit-rows';
 import type { Core } from '../core';
 import { Autosave } from './autosave';
 import { Availability } from './availability';
@@ -15,6 +15,8 @@ import { Edits } from './edits';
 import { PhotoCopies } from './photo-copies';
 import { PhotoPicker } from './photo-picker';
 import { Thumbnails } from './thumbnails';
+
+const untouched = { recipe: neutralRecipe, revision: 0, thumbnail: null, thumbnailRevision: null };
 
 /** The user's edits. Actions that return a promise reject when they cannot be stored. */
 export class Library {
@@ -97,18 +99,12 @@ export class Library {
 
   add(photos: readonly PickedPhoto[]): Promise<string[]> {
     const seriesId = photos.length > 1 ? this.core.services.identity.newId() : null;
-    return this.picker.workThrough(photos, async (picked, position) =>
-      this.insert({
-        ...(await this.copies.keep(picked)),
-        name: picked.name,
-        seriesId,
-        position,
-        recipe: neutralRecipe,
-        revision: 0,
-        thumbnail: null,
-        thumbnailRevision: null,
-      }),
-    );
+    return this.picker.workThrough(photos, async (picked, position) => {
+      const kept = await this.copies.keep(picked);
+      const edit = this.newEdit({ ...kept, ...untouched, name: picked.name, seriesId, position });
+      await this.edits.store((database) => insertEdits(database, [edit]));
+      return edit.id;
+    });
   }
 
   /** Relinks every edit whose photo is among those that the user picks. */
@@ -128,9 +124,16 @@ export class Library {
     );
   }
 
-  async duplicate(id: string): Promise<string> {
+  /** Gives the ids of the copies. */
+  async duplicate(ids: readonly string[]): Promise<string[]> {
     await this.saved();
-    return this.insert(await this.open(id));
+    const sources = await Promise.all(ids.map((id) => this.read(id)));
+    if ((await this.availability.withOriginals(ids)).length < ids.length) {
+      throw new EditUnavailable('originalMissing');
+    }
+    const copies = sources.map((source) => this.newEdit(source));
+    await this.edits.store((database) => insertEdits(database, copies));
+    return copies.map(({ id }) => id);
   }
 
   /** Offers Undo. Deleting several is a batch, whose Undo outlives a restart. */
@@ -143,15 +146,16 @@ export class Library {
     notices.show({ message: 'Edit deleted', action: { label: 'Undo', run: undo } });
   }
 
-  private async insert(
-    draft: Omit<Edit, 'id' | 'shape' | 'createdAt' | 'updatedAt'>,
-  ): Promise<string> {
+  private newEdit(draft: Omit<Edit, 'id' | 'shape' | 'createdAt' | 'updatedAt'>): Edit {
     const { identity, clock } = this.core.services;
     const now = clock.now();
-    const id = identity.newId();
-    const edit = { ...draft, id, shape: shapeOf(draft), createdAt: now, updatedAt: now };
-    await this.edits.store((database) => insertEdit(database, edit));
-    return id;
+    return {
+      ...draft,
+      id: identity.newId(),
+      shape: shapeOf(draft),
+      createdAt: now,
+      updatedAt: now,
+    };
   }
 
   private async withUnsaved(id: string, stored: Promise<Edit>): Promise<Edit> {

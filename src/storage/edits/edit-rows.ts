@@ -30,17 +30,23 @@ export async function readEdit(database: Database, id: string): Promise<Edit | E
   return editOf(rows[0]) ?? new EditUnavailable('damaged');
 }
 
-export async function insertEdit(database: Database, edit: Edit): Promise<EditSummary[]> {
-  const { recipe, ...summary } = edit;
-  await database.run(
-    `INSERT INTO edits (${COLUMNS}) VALUES (${editColumns.map(() => '?').join(', ')})`,
-    columnValuesOf(summary),
-  );
-  await database.run('INSERT INTO recipes (editId, recipe) VALUES (?, ?)', [
-    edit.id,
-    JSON.stringify(recipe),
-  ]);
-  return [summary];
+export async function insertEdits(
+  database: Database,
+  edits: readonly Edit[],
+): Promise<EditSummary[]> {
+  const summaries: EditSummary[] = [];
+  for (const { recipe, ...summary } of edits) {
+    await database.run(
+      `INSERT INTO edits (${COLUMNS}) VALUES (${editColumns.map(() => '?').join(', ')})`,
+      columnValuesOf(summary),
+    );
+    await database.run('INSERT INTO recipes (editId, recipe) VALUES (?, ?)', [
+      summary.id,
+      JSON.stringify(recipe),
+    ]);
+    summaries.push(summary);
+  }
+  return summaries;
 }
 
 export async function writeRecipe(
