@@ -6,7 +6,7 @@ const SEARCHED_CELLS = 1000;
 /** How much of a photo's histogram lies on the reference's, 0…1, once moved by whole cells. */
 type Overlap = (cells: Shift) => number;
 
-interface Alignment {
+export interface Alignment {
   readonly shift: Shift;
   readonly overlap: number;
 }

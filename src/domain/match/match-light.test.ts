@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { relit, relitFrames, shrunk, thinned } from '../../../test/support/relit-frames';
+import { examplePixels } from '../../../test/support/rendering';
 import { meanDeltaE } from '../color-difference';
 import type { Pixels } from '../pixels';
 import { LIGHT_SAMPLE_EDGE, lightOf, matchLight } from './match-light';
@@ -46,4 +47,13 @@ test.each([2, 4, 6])('a shot %i stops darker stays dark, and takes on no cast', 
 test('a green scene is not turned blue to match a blue one', () => {
   const [red, green, blue] = matchLight(plain(60, 140, 50, 255), plain(60, 110, 220, 255));
   expect(Math.max(Math.abs(red - green), Math.abs(blue - green))).toBeLessThan(0.16);
+});
+
+test('a sunset is not blown out to line up with the browns of a lamp-lit room', async () => {
+  const [sunset, room] = await Promise.all(
+    (['sunset', 'interior'] as const).map(async (name) =>
+      lightOf(await examplePixels(name, { width: 128, height: 85 })),
+    ),
+  );
+  expect(Math.max(...matchLight(sunset, room))).toBeLessThan(0.5);
 });

@@ -1,7 +1,7 @@
 import { clamp, mix, roundTo, smoothstep } from '../numbers';
 import type { Pixels, Rgb } from '../pixels';
 import { mapRgb, toLinear } from '../srgb';
-import { mapShift, refine, search } from './align';
+import { mapShift, refine, search, type Alignment } from './align';
 import { logHistogramOf, type LogHistogram, type Shift } from './log-histogram';
 import { soften } from './soften';
 
@@ -19,6 +19,8 @@ const LARGEST_GUESS: Shift = [0.75, 0.15, 0.15];
 const GUESS_SHARE = 0.5;
 /** The overlap at which two photos begin to count as one scene, and at which they fully do. */
 const SAME_SCENE = { from: 0.4, to: 0.52 };
+/** Cameras seldom miss white balance by more stops than this, so a larger cast needs more proof. */
+const USUAL_CAST = { stops: 0.35, overlapPerStop: 0.5 };
 const STOPS_STEP = 0.001;
 
 /** What Match knows of a photo. */
@@ -51,6 +53,12 @@ export function lightOf(sample: Pixels): Light {
   };
 }
 
+/** How sure it is, 0…1, that an alignment found the same things in both photos. */
+function trustIn({ shift: [, red, blue], overlap }: Alignment): number {
+  const doubt = Math.max(0, Math.hypot(red, blue) - USUAL_CAST.stops) * USUAL_CAST.overlapPerStop;
+  return smoothstep(SAME_SCENE.from, SAME_SCENE.to, overlap - doubt);
+}
+
 const bounded = (shift: Shift, largest: Shift): Shift =>
   mapShift(shift, (stops, axis) => clamp(stops, -largest[axis], largest[axis]));
 
@@ -61,7 +69,7 @@ const bounded = (shift: Shift, largest: Shift): Shift =>
  */
 export function matchLight(photo: Light, reference: Light): Rgb {
   const rough = search(photo.coarse, reference.coarse, SEARCH_REACH);
-  const trust = smoothstep(SAME_SCENE.from, SAME_SCENE.to, rough.overlap);
+  const trust = trustIn(rough);
   const aligned = trust > 0 ? refine(photo.fine, reference.fine, rough.shift) : rough.shift;
   const guess = bounded(
     mapShift(photo.average, (stops, axis) => (reference.average[axis] - stops) * GUESS_SHARE),
