@@ -80,9 +80,9 @@ test('one share sheet carries a file or a series, and closing it is no error', a
   native.openShareSheet.mockResolvedValue({ success: false, message: 'CANCELED' });
   await sharing.share(['cache/Warm Dusk.mypreset']);
   await sharing.share(['cache/a.jpg', 'cache/b.jpg']);
-  expect(native.openShareSheet.mock.calls).toMatchObject([
-    [{ url: expect.stringMatching(/^file:.*Warm%20Dusk.mypreset$/) }],
-    [{ urls: [files.uri('cache/a.jpg'), files.uri('cache/b.jpg')] }],
+  expect(native.openShareSheet.mock.calls.flat()).toMatchObject([
+    { url: expect.stringMatching(/^file:.*Warm%20Dusk.mypreset$/) },
+    { urls: [files.uri('cache/a.jpg'), files.uri('cache/b.jpg')] },
   ]);
 });
 
