@@ -58,7 +58,7 @@ function faultsOf({ name, recipe, report }: ImportedPreset, row: Row): string[] 
 export async function check({ folder, report }: SampleRun): Promise<void> {
   for (const row of await readTable(join(folder, 'lightroom', 'EXPECTED.tsv'))) {
     const file = fileFromBytes(row.file, await readFile(join(folder, 'lightroom', row.file)));
-    const result = await readPreset(file, defaultLimits, null);
+    const result = await readPreset(file, defaultLimits, null, {});
     if (result.outcome === 'read') {
       report(row.file, faultsOf(result.preset, row));
     } else {

@@ -1,5 +1,6 @@
 import type { Limits } from '../domain/limits';
 import type { Refusal } from '../domain/refusal';
+import type { Work } from '../domain/work';
 import type { ImportedPreset } from './imported-preset';
 
 /** What a preset takes from the file around it, unless it says otherwise itself. */
@@ -14,5 +15,9 @@ export interface PresetFormat {
   readonly isPhoto?: boolean;
   readonly refuse: (cause: string) => Refusal;
   /** Throws a `Refusal`. */
-  readonly read: (bytes: Uint8Array, origin: Origin) => ImportedPreset;
+  readonly read: (
+    bytes: Uint8Array,
+    origin: Origin,
+    work: Work,
+  ) => ImportedPreset | Promise<ImportedPreset>;
 }

@@ -1,8 +1,8 @@
 import { strFromU8 } from 'fflate';
 import { MEGABYTE, type Limits } from '../domain/limits';
 import type { ReadableFile } from '../domain/readable-file';
-import { problemOf } from '../domain/refusal';
-import { Cancelled } from '../domain/work';
+import { problemOf, Refusal } from '../domain/refusal';
+import { Cancelled, type Work } from '../domain/work';
 import { stemOf } from './file-name';
 import type { ImportedPreset, ReadFile, RefusedFile } from './imported-preset';
 import type { PresetFormat } from './preset-format';
@@ -30,6 +30,7 @@ async function presetIn(
   file: ReadableFile,
   limits: Limits,
   pack: string | null,
+  work: Work,
 ): Promise<ImportedPreset> {
   const format = await formatOf(file);
   const { refuse } = formatNamed(file.name) ?? format;
@@ -41,10 +42,10 @@ async function presetIn(
   }
   const bytes = await file.read();
   try {
-    return format.read(bytes, { name: stemOf(file.name), pack });
+    return await format.read(bytes, { name: stemOf(file.name), pack }, work);
   } catch (error) {
     // Whatever a file named .cube turns out to hold, the user picked it as a LUT.
-    throw refuse === format.refuse ? error : refuse(problemOf(error, '').detail);
+    throw error instanceof Refusal && refuse !== format.refuse ? refuse(error.detail) : error;
   }
 }
 
@@ -59,9 +60,10 @@ export async function readPreset(
   file: ReadableFile,
   limits: Limits,
   pack: string | null,
+  work: Work,
 ): Promise<ReadFile | RefusedFile> {
   try {
-    return { file: file.name, outcome: 'read', preset: await presetIn(file, limits, pack) };
+    return { file: file.name, outcome: 'read', preset: await presetIn(file, limits, pack, work) };
   } catch (error) {
     return refusalOf(file.name, error);
   }

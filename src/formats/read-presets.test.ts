@@ -137,7 +137,7 @@ test.each(Object.entries(files))(
           const { recipe, lut } = result.preset;
           partialLookSchema.assert(recipe);
           expect(lut?.table.cube.values.every(Number.isFinite)).not.toBe(false);
-          expect(readMypreset(writeMypreset(result.preset)).recipe).toEqual(recipe);
+          expect((await readMypreset(writeMypreset(result.preset))).recipe).toEqual(recipe);
         }
       }
     });

@@ -17,7 +17,7 @@ export async function* readPresets(
 ): AsyncGenerator<FileResult> {
   try {
     if (await isZip(file)) yield* readPack(file, limits, work);
-    else yield await readPreset(file, limits, null);
+    else yield await readPreset(file, limits, null, work);
   } catch (error) {
     yield refusalOf(file.name, error);
   }

@@ -16,7 +16,7 @@ export async function mapThrough(
   probes: Rgb[],
 ): Promise<{ size: number; colors: Rgb[] } | Problem> {
   try {
-    const { table, amount } = lutFromCube(await readFile(file));
+    const { table, amount } = await lutFromCube(await readFile(file), {});
     const lut = loadLut(skia, packLut(table));
     const recipe = { ...neutralRecipe, lut: { hash: file, amount } };
     const colors = renderer.mapColors({ recipe, lut }, probes);

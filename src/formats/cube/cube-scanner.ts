@@ -1,4 +1,5 @@
 import type { Refusal } from '../../domain/refusal';
+import { checkpoint, type Work } from '../../domain/work';
 import { quote, unsupportedLut, withCommas } from '../refusals';
 
 const [LINE_FEED, RETURN, PLUS, MINUS, ZERO, LETTER_E] = new TextEncoder().encode('\n\r+-0e');
@@ -8,6 +9,8 @@ const NUMBER = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const LONGEST_LINE = 1024;
 /** Three times the largest LUT, which leaves room for blank lines between its rows. */
 const MOST_LINES = 1_000_000;
+/** About 15 ms of reading on Hermes. */
+const BYTES_BETWEEN_PAUSES = 384 * 1024;
 
 const EXPONENT_LENGTH = 4;
 const POWERS_OF_TEN = Array.from({ length: 10 }, (_, exponent) => 10 ** exponent);
@@ -16,12 +19,8 @@ const POWERS_OF_TEN = Array.from({ length: 10 }, (_, exponent) => 10 ** exponent
 function exponentAt(bytes: Uint8Array, at: number): number | null {
   const sign = bytes[at + 1];
   const digit = bytes[at + 3] - ZERO;
-  if (
-    (bytes[at] | LOWER_CASE) !== LETTER_E ||
-    bytes[at + 2] !== ZERO ||
-    !(digit >= 0 && digit <= 9)
-  )
-    return null;
+  const isShort = (bytes[at] | LOWER_CASE) === LETTER_E && bytes[at + 2] === ZERO;
+  if (!(isShort && digit >= 0 && digit <= 9)) return null;
   if (sign === MINUS) return 1 / POWERS_OF_TEN[digit];
   return sign === PLUS ? POWERS_OF_TEN[digit] : null;
 }
@@ -42,10 +41,15 @@ export class CubeScanner {
   }
 
   /** `takeKeyword` gets the words of each line that is no row, and says whether it knew them. */
-  scan(takeKeyword: (words: string[]) => boolean): void {
-    for (this.readPlainRows(); this.position < this.bytes.length; this.readPlainRows()) {
+  async scan(takeKeyword: (words: string[]) => boolean, work: Work): Promise<void> {
+    let pauseAt = BYTES_BETWEEN_PAUSES;
+    while (this.position < this.bytes.length) {
       const words = this.readLine().split('#')[0].match(/\S+/g);
       if (words && !takeKeyword(words)) this.addRow(words);
+      this.readPlainRows(pauseAt);
+      if (this.position < pauseAt) continue;
+      await checkpoint(work, pauseAt / this.bytes.length);
+      pauseAt = this.position + BYTES_BETWEEN_PAUSES;
     }
   }
 
@@ -54,11 +58,11 @@ export class CubeScanner {
    * kind. Hermes has no JIT, so this loop makes no string and looks up no constant by name:
    * 48…57 are the digits, 46 the point, 45 the minus, 32 and 9 blanks, 13 and 10 the line's end.
    */
-  private readPlainRows(): void {
+  private readPlainRows(until: number): void {
     const { bytes, values } = this;
     let rowStart = this.position;
     let kept = this.rows * 3;
-    rows: for (;;) {
+    rows: while (rowStart < until) {
       let at = rowStart;
       let byte = bytes[at];
       for (let channel = 0; channel < 3; channel++) {

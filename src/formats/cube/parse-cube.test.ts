@@ -9,6 +9,7 @@ import {
 } from '../../../test/support/preset-files';
 import { identityGrid, lutOfGrid } from '../../domain/lut-grid';
 import { groupsOf } from '../../domain/recipe/values';
+import { Cancelled } from '../../domain/work';
 import { lookOf } from '../imported-preset';
 import { parseCube } from './parse-cube';
 
@@ -31,11 +32,11 @@ test.each<[string, string | Uint8Array]>([
     'exponents, signs and bare points',
     cubeText().replaceAll('1', '+10.E-1').replace('0 0', '.0 0.'),
   ],
-])('a .cube with %s reads like a plain one', (_, content) => {
-  expect(parseCube(bytesOf(content))).toEqual(lutOfGrid(identityGrid(2)));
+])('a .cube with %s reads like a plain one', async (_, content) => {
+  expect(await parseCube(bytesOf(content))).toEqual(lutOfGrid(identityGrid(2)));
 });
 
-test('a number reads as JavaScript reads it, however it is written', () => {
+test('a number reads as JavaScript reads it, however it is written', async () => {
   const number = fc
     .tuple(fc.integer(), fc.nat(20))
     .map(([digits, places]) => digits / 10 ** places);
@@ -48,29 +49,34 @@ test('a number reads as JavaScript reads it, however it is written', () => {
         value.toExponential(digits).replace(/e./, '$&0'),
       ),
     );
-  fc.assert(
-    fc.property(fc.tuple(text, text, text), (row) => {
-      expect(parse(withFirstRow(row.join(' '))).cube.values.slice(0, 3)).toEqual(
+  await fc.assert(
+    fc.asyncProperty(fc.tuple(text, text, text), async (row) => {
+      expect((await parse(withFirstRow(row.join(' ')))).cube.values.slice(0, 3)).toEqual(
         Float32Array.from(row, Number),
       );
     }),
   );
 });
 
-test('the largest size is 65', () => {
-  const { cube } = parse(`LUT_3D_SIZE 65\n${'0 0.5 1\n'.repeat(65 ** 3)}`);
+test('the largest size is 65', async () => {
+  const { cube } = await parse(`LUT_3D_SIZE 65\n${'0 0.5 1\n'.repeat(65 ** 3)}`);
   expect(cube.values).toHaveLength(3 * 65 ** 3);
   expect([...cube.values.slice(-3)]).toEqual([0, 0.5, 1]);
 });
 
-test('the domain may differ by channel and come before the size', () => {
-  const { cube } = parse(cubeText('DOMAIN_MAX 2 3 4\nDOMAIN_MIN -1 0 1\nLUT_3D_SIZE 2'));
+test('a long file lets touches through as it is read, and can be cancelled', async () => {
+  const bytes = bytesOf(`LUT_3D_SIZE 40\n${'0 0.5 1\n'.repeat(40 ** 3)}`);
+  await expect(parseCube(bytes, { signal: AbortSignal.abort() })).rejects.toThrow(Cancelled);
+});
+
+test('the domain may differ by channel and come before the size', async () => {
+  const { cube } = await parse(cubeText('DOMAIN_MAX 2 3 4\nDOMAIN_MIN -1 0 1\nLUT_3D_SIZE 2'));
   expect(cube).toMatchObject({ min: [-1, 0, 1], max: [2, 3, 4] });
 });
 
-test('a shaper’s rows come first, and each table has its own range', () => {
+test('a shaper’s rows come first, and each table has its own range', async () => {
   const header = 'LUT_3D_SIZE 2\nLUT_3D_INPUT_RANGE 0 4\nLUT_1D_SIZE 2\nLUT_1D_INPUT_RANGE -1 3';
-  const { shaper, cube } = parse(cubeText(header, ['0 0 0', '4 3 2', ...identityRows(2)]));
+  const { shaper, cube } = await parse(cubeText(header, ['0 0 0', '4 3 2', ...identityRows(2)]));
   expect(shaper).toEqual({
     size: 2,
     min: [-1, -1, -1],
@@ -80,12 +86,12 @@ test('a shaper’s rows come first, and each table has its own range', () => {
   expect(cube).toEqual({ ...lutOfGrid(identityGrid(2)).cube, max: [4, 4, 4] });
 });
 
-test('a LUT for video range looks up black at 64 of 1,023, and its 940 comes out white', () => {
-  const { min, max } = parse(`LUT_IN_VIDEO_RANGE\n${cubeText()}`).cube;
+test('a LUT for video range looks up black at 64 of 1,023, and its 940 comes out white', async () => {
+  const { min, max } = (await parse(`LUT_IN_VIDEO_RANGE\n${cubeText()}`)).cube;
   expect((0 - min[0]) / (max[0] - min[0])).toBeCloseTo(64 / 1023, 6);
   expect((1 - min[0]) / (max[0] - min[0])).toBeCloseTo(940 / 1023, 6);
-  const { values } = parse(
-    `LUT_OUT_VIDEO_RANGE\n${withFirstRow(`${64 / 1023} ${940 / 1023} 0`)}`,
+  const { values } = (
+    await parse(`LUT_OUT_VIDEO_RANGE\n${withFirstRow(`${64 / 1023} ${940 / 1023} 0`)}`)
   ).cube;
   expect(values[0]).toBeCloseTo(0, 6);
   expect(values[1]).toBeCloseTo(1, 6);

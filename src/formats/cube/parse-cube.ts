@@ -1,5 +1,6 @@
 import type { Lut, LutTable } from '../../domain/lut';
 import type { Rgb } from '../../domain/pixels';
+import type { Work } from '../../domain/work';
 import { unsupportedLut, withCommas } from '../refusals';
 import { CubeScanner } from './cube-scanner';
 
@@ -48,9 +49,9 @@ const keywords: Partial<Record<string, (numbers: (count: number) => number[]) =>
   LUT_OUT_VIDEO_RANGE: () => ({ givesVideoRange: true }),
 };
 
-function readHeader(scanner: CubeScanner): Header {
+async function readHeader(scanner: CubeScanner, work: Work): Promise<Header> {
   const header: Header = {};
-  scanner.scan(([word, ...rest]) => {
+  await scanner.scan(([word, ...rest]) => {
     const keyword = word.toUpperCase();
     const read = keywords[keyword];
     if (!read) return IGNORED_KEYWORD.test(keyword);
@@ -59,7 +60,7 @@ function readHeader(scanner: CubeScanner): Header {
       read((count) => scanner.numbersIn(rest, count)),
     );
     return true;
-  });
+  }, work);
   return header;
 }
 
@@ -79,9 +80,9 @@ function tableOf(size: number, { min, max }: Domain, values: Float32Array): LutT
 }
 
 /** Reads Adobe's and Resolve's `.cube` dialects. Throws "Unsupported LUT" with the cause. */
-export function parseCube(bytes: Uint8Array): Lut {
+export async function parseCube(bytes: Uint8Array, work: Work = {}): Promise<Lut> {
   const scanner = new CubeScanner(bytes, MAX_SHAPER_SIZE + MAX_CUBE_SIZE ** 3);
-  const header = readHeader(scanner);
+  const header = await readHeader(scanner, work);
   const { cubeSize, shaperSize = 0, cubeRange, shaperRange } = header;
   if (cubeSize === undefined) {
     throw unsupportedLut(

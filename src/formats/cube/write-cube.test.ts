@@ -12,8 +12,10 @@ test('a name cannot add a line to a .cube or end its title', () => {
   expect(text.split('\n').slice(0, 2)).toEqual(['TITLE "Café DOMAIN_MAX 2 2 2"', 'LUT_3D_SIZE 2']);
 });
 
-test('a shared look has 33 points, with red changing fastest', () => {
-  const { cube } = parseCube(lookAsCube('Swap', (colors) => colors.map(([r, g, b]) => [b, g, r])));
+test('a shared look has 33 points, with red changing fastest', async () => {
+  const { cube } = await parseCube(
+    lookAsCube('Swap', (colors) => colors.map(([r, g, b]) => [b, g, r])),
+  );
   expect(cube.size).toBe(33);
   expect([...cube.values.slice(3, 6)]).toEqual([0, 0, 1 / 32]);
 });
@@ -23,7 +25,7 @@ test('a .cube too long to share inside a .mypreset is kept in a short form of th
   const text = cubeText(header, ['0 0 0', '4 3 2', ...identityRows(2)]);
   const { lut } = await presetIn('long.cube', `${text}#${'-'.repeat(21 * MEGABYTE)}`);
   expect(lut!.bytes.length).toBeLessThan(1000);
-  expect(parseCube(lut!.bytes)).toEqual(parseCube(bytesOf(text)));
+  expect(await parseCube(lut!.bytes)).toEqual(await parseCube(bytesOf(text)));
 });
 
 test('the effects that a LUT cannot hold are named, and only those in use', () => {

@@ -65,7 +65,10 @@ test('any valid recipe survives export and import unchanged', async () => {
       async (name, values, favorite, pack) => {
         const recipe = withValues({}, values);
         const lut = values.lut ? { bytes: cube, amount: values.lut.amount } : null;
-        const back = readMypreset(writeMypreset({ name, recipe, lut, favorite, pack }), 'A zip');
+        const back = await readMypreset(
+          writeMypreset({ name, recipe, lut, favorite, pack }),
+          'A zip',
+        );
         expect(back).toMatchObject({ name, favorite, pack, lut });
         expect(await lookOf(back, async () => 'stored')).toEqual(recipe);
       },
@@ -134,6 +137,19 @@ test('a LUT with an empty recipe is a whole look at full amount, even in wrapped
   const preset = await read({ lut: cubeInBase64.replace(/.{20}/g, '$&\r\n') });
   expect(preset.lut).toMatchObject({ bytes: cube, amount: 100 });
   expect(groupsOf(await lookOf(preset, async () => 'stored'))).toEqual(['tone', 'color']);
+});
+
+test('a long file is read in pieces, and no character or byte is lost between them', async () => {
+  const name = '夜'.repeat(50_000);
+  const bytes = bytesOf(`LUT_3D_SIZE 25\n${'0.1 0.25 0.5\n'.repeat(25 ** 3)}`);
+  const fractions: number[] = [];
+  const file = writeMypreset({ name, recipe: {}, lut: { bytes, amount: 100 } });
+  const back = await readMypreset(file, null, {
+    onProgress: (fraction) => fractions.push(fraction),
+  });
+  expect(back.name).toBe(name);
+  expect(Buffer.compare(back.lut!.bytes, bytes)).toBe(0);
+  expect(fractions.length).toBeGreaterThan(3);
 });
 
 const seventeenPoints = Array.from({ length: 17 }, (_, step) => ({ x: step / 16, y: 0 }));

@@ -2,7 +2,8 @@ import { base64 } from '@scure/base';
 import { type } from 'arktype';
 import type { PartialLook } from '../../domain/recipe/recipe';
 import { groupsOf } from '../../domain/recipe/values';
-import { problemOf } from '../../domain/refusal';
+import { Refusal } from '../../domain/refusal';
+import { checkpoint, partOf, type Work } from '../../domain/work';
 import { lutFromCube, lutRecipe } from '../cube/cube-format';
 import type { ImportedLut, ImportedPreset } from '../imported-preset';
 import type { PresetFormat } from '../preset-format';
@@ -11,6 +12,8 @@ import { firstFaultOf, readSharedRecipe } from './shared-recipe';
 
 const FORMAT = 'mypreset';
 const VERSION = 1;
+/** A multiple of four, so that each piece of base64 is whole. */
+const PIECE_LENGTH = 128 * 1024;
 
 const envelope = type({
   format: type.unit(FORMAT),
@@ -40,21 +43,42 @@ export function mypresetObject({ name, recipe, lut, favorite, pack }: PortablePr
 export const writeMypreset = (preset: PortablePreset): Uint8Array =>
   new TextEncoder().encode(`${JSON.stringify(mypresetObject(preset), null, 2)}\n`);
 
-function decodeCube(text: string): Uint8Array {
+/** Hermes decodes text and base64 in JavaScript, and a LUT may be 10 MB of either. */
+async function inPieces(
+  length: number,
+  work: Work,
+  take: (start: number, end: number) => void,
+): Promise<void> {
+  for (let start = 0; start < length; start += PIECE_LENGTH) {
+    if (start > 0) await checkpoint(work, start / length);
+    take(start, start + PIECE_LENGTH);
+  }
+}
+
+function decodeBase64(text: string): Uint8Array {
   try {
-    // Command-line and mail encoders wrap their lines.
-    return base64.decode(text.includes('\n') ? text.replace(/\s/g, '') : text);
+    return base64.decode(text);
   } catch {
     throw invalidPreset('Its LUT is not base64');
   }
 }
 
-function readLut(text: string, amount: number | undefined): ImportedLut {
-  const bytes = decodeCube(text);
+async function readLut(wrapped: string, work: Work): Promise<ImportedLut> {
+  // Command-line and mail encoders wrap their lines.
+  const text = wrapped.includes('\n') ? wrapped.replace(/\s/g, '') : wrapped;
+  const bytes = new Uint8Array(text.length);
+  let length = 0;
+  await inPieces(text.length, partOf(work, 0, 0.8), (start, end) => {
+    const piece = decodeBase64(text.slice(start, end));
+    bytes.set(piece, length);
+    length += piece.length;
+  });
   try {
-    return lutFromCube(bytes, amount);
+    return await lutFromCube(bytes.slice(0, length), partOf(work, 0.8, 1));
   } catch (error) {
-    throw invalidPreset(`Its LUT is unsupported. ${problemOf(error, '').detail}`);
+    throw error instanceof Refusal
+      ? invalidPreset(`Its LUT is unsupported. ${error.detail}`)
+      : error;
   }
 }
 
@@ -85,33 +109,49 @@ export function isMypreset(json: unknown): boolean {
 }
 
 /** `pack` is for a file that says nothing of packs. */
-export function presetFromMypreset(json: unknown, pack: string | null = null): ImportedPreset {
+export async function presetFromMypreset(
+  json: unknown,
+  pack: string | null = null,
+  work: Work = {},
+): Promise<ImportedPreset> {
   const { file, look } = readEnvelope(json);
+  const lut = file.lut ? await readLut(file.lut, work) : null;
   return {
     name: file.name,
     recipe: look,
-    lut: file.lut ? readLut(file.lut, file.recipe.lut?.amount) : null,
+    lut: lut && { ...lut, amount: file.recipe.lut?.amount ?? lut.amount },
     favorite: file.favorite ?? false,
     pack: file.pack === undefined ? pack : file.pack,
     report: null,
   };
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+async function parseJson(bytes: Uint8Array, work: Work): Promise<unknown> {
+  const decoder = new TextDecoder();
+  const pieces: string[] = [];
+  await inPieces(bytes.length, work, (start, end) => {
+    pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+  });
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(pieces.join(''));
   } catch {
     throw invalidPreset('It is not JSON, or it was cut short');
   }
 }
 
-export const readMypreset = (bytes: Uint8Array, pack: string | null = null): ImportedPreset =>
-  presetFromMypreset(parseJson(bytes), pack);
+export async function readMypreset(
+  bytes: Uint8Array,
+  pack: string | null = null,
+  work: Work = {},
+): Promise<ImportedPreset> {
+  const json = await parseJson(bytes, partOf(work, 0, 0.2));
+  return presetFromMypreset(json, pack, partOf(work, 0.2, 1));
+}
 
 export const mypresetFormat: PresetFormat = {
   extensions: [FORMAT],
   signature: /^\W*\{\s*"/,
   sizeLimit: 'presetBytes',
   refuse: invalidPreset,
-  read: (bytes, origin) => readMypreset(bytes, origin.pack),
+  read: (bytes, origin, work) => readMypreset(bytes, origin.pack, work),
 };

@@ -34,7 +34,7 @@ export async function* readPack(
   }
 
   async function read(file: PackFile): Promise<FileResult> {
-    const result = await readPreset(file.open(), limits, stemOf(zip.name));
+    const result = await readPreset(file.open(), limits, stemOf(zip.name), { signal: work.signal });
     if (result.outcome !== 'read') return result;
     const skipped = skipIfCopy(file, result.preset.name);
     if (!skipped) kept.add(file, result.preset);

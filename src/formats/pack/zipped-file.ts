@@ -9,7 +9,7 @@ const DEFLATED = 8;
 const HEADER = { signature: 0x04034b50, length: 30 };
 /** Deflate expands 1,032 times at most, so one step of a bomb gives 33 MB. */
 const PACKED_STEP = 32 * 1024;
-const BYTES_BETWEEN_YIELDS = 1024 * 1024;
+const BYTES_BETWEEN_YIELDS = 256 * 1024;
 
 interface Piece {
   readonly offset: number;
