@@ -50,5 +50,5 @@ export function nameGiver(taken: readonly string[]): (wanted: string) => string 
 /** A preset's name as a file's: nothing left that a path, a URL or a file system would act on. */
 export const fileStem = (name: string): string =>
   onOneLine(name)
-    .replace(/[/\\:*?"<>|%#]/g, '_')
+    .replace(/[/\\:*?"<>|%#[\]^`{}]/g, '_')
     .replace(/^\.+|\.+$/g, '_');

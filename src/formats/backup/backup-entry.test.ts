@@ -17,7 +17,7 @@ const hash = async () => 'hash';
 test('an entry whose LUT takes several pieces is a .mypreset file, and gives its header back', async () => {
   const pieces = [...writeEntry(header, preset)];
   const bytes = Buffer.concat(pieces);
-  const read = readMypreset(bytes);
+  const read = await readMypreset(bytes);
 
   expect(pieces.length).toBeGreaterThan(3);
   expect(read).toMatchObject({ ...preset, lut: { amount: 40 }, favorite: true });

@@ -19,7 +19,7 @@ export interface RestoreResult {
 async function draftOrNull(collection: Collection, bytes: Uint8Array): Promise<PresetDraft | null> {
   let imported: ImportedPreset;
   try {
-    imported = readMypreset(bytes);
+    imported = await readMypreset(bytes);
   } catch {
     return null;
   }

@@ -28,7 +28,8 @@ test('the file is an array of .mypreset objects, LUTs inside', async () => {
   const phone = await backedUpPhone(['Dusk']);
   await phone.import({ name: 'Swap.cube', bytes: swapCube });
   await phone.wait();
-  expect(cloudEntries(phone).map((entry) => presetFromMypreset(entry))).toMatchObject([
+  const presets = cloudEntries(phone).map((entry) => presetFromMypreset(entry));
+  expect(await Promise.all(presets)).toMatchObject([
     { name: 'Dusk', recipe: { basic: { exposure: 0.5 } } },
     { name: 'Swap', lut: { bytes: swapCube } },
   ]);

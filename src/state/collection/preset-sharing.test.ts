@@ -30,8 +30,10 @@ test('a shared .mypreset imports with the same recipe and LUT, a new id and no s
 
 test('a name cannot change the path of a shared file', async () => {
   const phone = await presetPhone();
-  await phone.presetSharing.shareMypreset(await phone.save('../../a\\b%2F#?'));
-  expect([...phone.services.files.stored.keys()]).toEqual(['cache/outbox/__.._a_b_2F__.mypreset']);
+  await phone.presetSharing.shareMypreset(await phone.save('../../a\\b%2F#?[^]'));
+  expect([...phone.services.files.stored.keys()]).toEqual([
+    'cache/outbox/__.._a_b_2F_____.mypreset',
+  ]);
 });
 
 test('a shared .cube holds the colors of the preset at 33 points', async () => {
@@ -41,7 +43,7 @@ test('a shared .cube holds the colors of the preset at 33 points', async () => {
   await phone.presetSharing.shareCube(preset);
 
   const [{ name, bytes }] = sharedFiles(phone);
-  const { size, values } = parseCube(bytes).cube;
+  const { size, values } = (await parseCube(bytes)).cube;
   const fromPureRed = [...values.subarray(3 * (size - 1), 3 * size)];
   expect([name, size, fromPureRed.map(Math.round)]).toEqual(['Grainy.cube', 33, [0, 0, 1]]);
 });
