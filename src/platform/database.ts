@@ -3,10 +3,13 @@ import type { Database } from '../ports/database';
 
 let connection: Promise<DB> | undefined;
 
-/** Opens at its first use, so that a failure reaches the screen that the app has for it. */
+/** Opens at its first use, so that the app can show a failure and try again. */
 export const database: Database = {
   async run(sql, params = []) {
-    connection ??= openAsync({ name: 'editor.sqlite' });
+    connection ??= openAsync({ name: 'editor.sqlite' }).catch((error: unknown) => {
+      connection = undefined;
+      throw error;
+    });
     const { rows } = await (await connection).execute(sql, [...params]);
     return rows;
   },

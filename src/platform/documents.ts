@@ -3,6 +3,13 @@ import { File, Paths } from 'expo-file-system';
 import type { Documents } from '../ports/documents';
 import { copyToCache, pickedFile } from './picked-file';
 
+/** On iOS, `/private/var` and `/var` are one folder. */
+const withoutAlias = (uri: string): string => uri.replace('file:///private/', 'file:///');
+
+/** iOS puts an attachment in the app's inbox, inside device backups, and never removes it. */
+const isAttachment = ({ uri }: File): boolean =>
+  withoutAlias(uri).startsWith(withoutAlias(Paths.join(Paths.document, 'Inbox/')));
+
 export const documents: Documents = {
   async pick() {
     // The picker filters by MIME type, and a .cube or a .mypreset has none.
@@ -15,9 +22,8 @@ export const documents: Documents = {
   },
   async open(url) {
     const copy = await copyToCache(url);
-    // iOS puts an attachment here, inside device backups, and never removes it.
-    const attachment = new File(Paths.document, 'Inbox', copy.name);
-    if (attachment.exists) attachment.delete();
+    const source = new File(url);
+    if (isAttachment(source)) source.delete();
     return copy;
   },
 };

@@ -42,10 +42,12 @@ if (isIos) {
   });
 } else {
   test("a content address takes its provider's name, which is never part of a path", async () => {
+    const ours = leaveFile('Teal.cube', 'ours', Paths.document.uri);
     native.displayName.mockResolvedValue('../Teal.cube');
     const file = await documents.open(leaveFile('item/42', 'LUT', 'content://com.example.chat/'));
 
     expect([file.name, textOf(await file.read())]).toEqual(['../Teal.cube', 'LUT']);
     expect(file.uri).not.toContain('Teal');
+    expect(await new File(ours).text()).toBe('ours');
   });
 }

@@ -27,6 +27,7 @@ export const native = {
   openShareSheet: jest.fn<Call>(),
   downloadAsync: jest.fn<Call<string>>(),
   renderImage: jest.fn<(uri: string) => Promise<object>>(),
+  openDatabase: jest.fn(),
   release: jest.fn(),
   selectionAsync: jest.fn<Call>(),
   getLinkingURL: jest.fn<() => string | null>(),

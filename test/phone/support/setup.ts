@@ -24,6 +24,7 @@ NativeModules.OPSQLite = {
     Object.assign(globalThis, {
       __OPSQLiteProxy: {
         open() {
+          native.openDatabase();
           const database = new TestDatabase();
           return {
             execute: async (sql: string, params: SqlValue[]) => ({
