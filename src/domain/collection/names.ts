@@ -1,4 +1,4 @@
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 const UNTITLED = 'Untitled';
 /** Three digits at most, so that "Summer (2019)" keeps its year. */
@@ -16,7 +16,7 @@ const cut = (name: string, length: number): string =>
 const onOneLine = (name: string): string => name.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
 
 /** What names are compared by: case and Unicode form make no difference to a reader. */
-export const nameKey = (name: string): string => name.normalize().toLowerCase();
+const nameKey = (name: string): string => name.normalize().toLowerCase();
 
 /** Why a typed name cannot be saved, or null if it can. */
 export function nameProblem(typed: string): string | null {

@@ -23,7 +23,7 @@ export function CopySheet({ editId }: { readonly editId: string }): ReactElement
         message: 'Adjustments copied',
         action: {
           label: 'Save as preset',
-          run: () => router.navigate('/sheets/save-preset?from=clipboard'),
+          run: () => router.navigate('/sheets/save-preset'),
         },
       });
     } catch (error) {

@@ -21,7 +21,7 @@ export const CollectionMenu = observer(function CollectionMenu({ onClose }: Prop
       detail: collection.clipboard.look ? undefined : 'First copy adjustments in the Editor',
       icon: ClipboardPaste,
       disabled: !collection.clipboard.look,
-      run: () => router.navigate('/sheets/save-preset?from=clipboard'),
+      run: () => router.navigate('/sheets/save-preset'),
     },
     {
       label: 'New preset from before and after',

@@ -1,4 +1,5 @@
 import { Refusal } from '../../domain/refusal';
+import { joinBytes } from '../photo/binary';
 
 const [OPEN_ARRAY, CLOSE_ARRAY, OPEN_OBJECT, CLOSE_OBJECT, COMMA, QUOTE, BACKSLASH] =
   new TextEncoder().encode('[]{},"\\');
@@ -9,16 +10,6 @@ export class UnreadableBackup extends Refusal {
   constructor(detail: string) {
     super('Backup cannot be read', detail);
   }
-}
-
-function joined(parts: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    whole.set(part, offset);
-    offset += part.length;
-  }
-  return whole;
 }
 
 /** Finds where the elements of a JSON array end, without parsing them. */
@@ -35,7 +26,7 @@ class ArraySplitter {
     for (let at = 0; at < piece.length; at++) {
       if (this.isInString) at = this.skipString(piece, at);
       else if (this.endsElement(piece[at], at) && this.start !== null) {
-        const element = joined([...this.parts, piece.subarray(this.start, at)]);
+        const element = joinBytes([...this.parts, piece.subarray(this.start, at)]);
         this.parts = [];
         this.start = null;
         yield element;
