@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { qualityParameter } from '../../src/domain/export-options';
 import { frameKinds } from '../../src/domain/frame';
 
+const strength = type('0 <= number <= 100');
 const path = type('string > 0');
 
 export const jobSchema = type({
@@ -9,8 +10,9 @@ export const jobSchema = type({
   photo: path,
   out: type(/\.(jpe?g|png|cube|mypreset)$/i).describe('a .jpg, .png, .cube or .mypreset path'),
   'preset?': path,
-  'strength?': '0 <= number <= 100',
+  'strength?': strength,
   'recipe?': {
+    'presetStrength?': strength,
     'crop?': { 'aspect?': 'string' },
     'selective?': { 'subAdjust?': 'object', 'otherAdjust?': 'object' },
     'match?': 'object | null',

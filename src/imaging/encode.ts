@@ -4,13 +4,13 @@ import { AlphaType } from '../engine/skia';
 import type { Encoding } from '../ports/codecs';
 import type { ImagingServices } from './host';
 
-/** An untagged file. Pixels known to be opaque give a PNG with no alpha channel. */
+/** A file with no metadata, for the app's own use. */
 export async function encodePixels(
   { skia, codecs }: Pick<ImagingServices, 'skia' | 'codecs'>,
   pixels: Pixels,
   encoding: Encoding,
-  isOpaque: boolean = encoding.format === 'jpeg',
 ): Promise<Uint8Array> {
+  const isOpaque = encoding.format === 'jpeg';
   const image = imageFromPixels(skia, pixels, isOpaque ? AlphaType.Opaque : AlphaType.Unpremul);
   try {
     return await codecs.encode(image, encoding);

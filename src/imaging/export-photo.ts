@@ -1,20 +1,22 @@
 import { exportSize, removesBackground, type ExportOptions } from '../domain/export-options';
-import type { Pixels } from '../domain/pixels';
 import { Refusal } from '../domain/refusal';
 import { checkpoint, partOf, type Work } from '../domain/work';
 import type { Scene } from '../engine/scene';
+import { AlphaType } from '../engine/skia';
 import type { Metadata } from '../formats/exif/kept-tags';
 import { writeExif } from '../formats/exif/write-exif';
 import { tagJpeg } from '../formats/photo/jpeg';
 import { tagPng } from '../formats/photo/png';
-import { encodePixels } from './encode';
+import { assembleExactly, assembleOnPaper, type TakeImage } from './assemble';
 import type { ImagingHost } from './host';
-import { renderInForeground } from './in-foreground';
-import { flatten } from './transparency';
 
-/** How far along the whole job is when each step ends. */
+/** How far along the whole job is when only the encoding is left. */
 const RENDERED = 0.8;
-const FLATTENED = 0.85;
+
+const writers = {
+  jpeg: { assemble: assembleOnPaper, tag: tagJpeg },
+  png: { assemble: assembleExactly, tag: tagPng },
+};
 
 export interface ExportSubject {
   readonly metadata: Metadata;
@@ -27,19 +29,15 @@ async function render(
   scene: Scene,
   { format, edge }: ExportOptions,
   work: Work,
-): Promise<{ pixels: Pixels; isOpaque: boolean }> {
+): Promise<TakeImage> {
   const { services, renderer } = host;
   const isCutOut = removesBackground(scene.recipe);
   if (isCutOut && format !== 'png') {
     throw new Refusal('A removed background needs PNG', 'A JPEG cannot hold transparency.');
   }
   const size = exportSize(renderer.outputSize(scene), edge, services.limits);
-  const pixels = await renderInForeground(host, partOf(work, 0, RENDERED), (attempt) =>
-    renderer.renderInTiles(scene, size, attempt),
-  );
-  if (format === 'png') return { pixels, isOpaque: !isCutOut && !scene.source.hasAlpha };
-  if (scene.source.hasAlpha) await flatten(pixels, partOf(work, RENDERED, FLATTENED));
-  return { pixels, isOpaque: true };
+  const alphaType = isCutOut || scene.source.hasAlpha ? AlphaType.Unpremul : AlphaType.Opaque;
+  return writers[format].assemble(host, { scene, size, alphaType }, work);
 }
 
 /** The finished file: upright, tagged sRGB, and with only the metadata that may leave the phone. */
@@ -50,12 +48,16 @@ export async function exportPhoto(
   work: Work,
 ): Promise<Uint8Array> {
   const { format, quality, frame, includeLocation } = options;
-  const { pixels, isOpaque } = await withScene((scene) =>
-    render(host, { ...scene, frame }, options, work),
+  const takeImage = await withScene((scene) =>
+    render(host, { ...scene, frame }, options, partOf(work, 0, RENDERED)),
   );
-  await checkpoint(work, FLATTENED);
-  const exif = writeExif(includeLocation ? metadata : { ...metadata, location: [] }, pixels);
-  const bytes = await encodePixels(host.services, pixels, { format, quality }, isOpaque);
+  host.renderer.forget();
+  const image = takeImage();
+  const size = { width: image.width(), height: image.height() };
+  const bytes = await host.services.codecs
+    .encode(image, { format, quality })
+    .finally(() => image.dispose());
   await checkpoint(work, 1);
-  return format === 'png' ? tagPng(bytes, exif) : tagJpeg(bytes, exif);
+  const kept = includeLocation ? metadata : { ...metadata, location: [] };
+  return writers[format].tag(bytes, writeExif(kept, size));
 }

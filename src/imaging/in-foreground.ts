@@ -1,4 +1,3 @@
-import type { Pixels } from '../domain/pixels';
 import { checkpoint, type Work } from '../domain/work';
 import type { ImagingHost } from './host';
 
@@ -6,11 +5,11 @@ import type { ImagingHost } from './host';
  * iOS takes the GPU from an app in the background, and Skia then reads back black with no error.
  * So a render that the background interrupts is thrown away, and starts again on return.
  */
-export async function renderInForeground(
+export async function renderInForeground<Result>(
   host: ImagingHost,
   work: Work,
-  render: (work: Work) => Promise<Pixels>,
-): Promise<Pixels> {
+  render: (work: Work) => Promise<Result>,
+): Promise<Result> {
   const { device } = host.services;
   await device.inForeground();
   const attempt = new AbortController();
@@ -19,10 +18,10 @@ export async function renderInForeground(
   work.signal?.addEventListener('abort', stop);
   if (work.signal?.aborted) stop();
   try {
-    const pixels = await render({ ...work, signal: attempt.signal });
+    const result = await render({ ...work, signal: attempt.signal });
     // News of the background may be queued behind the last tile.
     await checkpoint({ signal: attempt.signal }, 1);
-    return pixels;
+    return result;
   } catch (error) {
     if (!attempt.signal.aborted || work.signal?.aborted) throw error;
   } finally {

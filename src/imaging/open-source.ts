@@ -6,7 +6,7 @@ import { inspectPhoto } from '../formats/photo/inspect-photo';
 import { convertPhoto } from './convert';
 import { decodePhoto, type DecodedPhoto } from './decode';
 import type { ImagingHost, ImagingServices } from './host';
-import { isSeeThrough } from './transparency';
+import { findTransparency } from './transparency';
 import { uprightImage } from './upright';
 
 export interface OpenSource extends Source {
@@ -46,7 +46,7 @@ export async function withOpenPhoto<Result>(
   try {
     return await job({
       size: photo.size,
-      hasAlpha: await isSeeThrough(photo, services.limits, {}),
+      hasAlpha: await findTransparency(photo, services.limits, {}),
       readRegion: photo.readRegion,
       // Many looks never read it.
       get preview(): SkImage {

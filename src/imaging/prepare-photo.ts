@@ -7,7 +7,7 @@ import type { Encoding } from '../ports/codecs';
 import { convertPhoto } from './convert';
 import { decodePhoto, type DecodedPhoto } from './decode';
 import type { ImagingHost, ImagingServices } from './host';
-import { isSeeThrough } from './transparency';
+import { findTransparency } from './transparency';
 import { uprightImage } from './upright';
 
 const OPAQUE_PREVIEW: Encoding = { format: 'jpeg', quality: 95 };
@@ -45,7 +45,7 @@ export async function preparePhoto(
   const converted = await convertPhoto(services, bytes);
   const photo = await decodePhoto(services, converted ?? bytes);
   try {
-    const hasAlpha = await isSeeThrough(photo, services.limits, { signal: work.signal });
+    const hasAlpha = await findTransparency(photo, services.limits, { signal: work.signal });
     const reduction = reductionTo(photo.size, services.limits.previewEdge);
     const preview =
       reduction === 1

@@ -7,8 +7,6 @@ import type { DecodedPhoto } from './decode';
 
 const ALPHA = 3;
 const FULL = 255;
-/** About a tenth of a second's work on a phone. */
-const BYTES_AT_A_TIME = 1024 * 1024;
 
 export function hasTransparency({ data }: Pixels): boolean {
   for (let at = ALPHA; at < data.length; at += CHANNELS) {
@@ -18,7 +16,7 @@ export function hasTransparency({ data }: Pixels): boolean {
 }
 
 /** Whether any pixel lets something through. */
-export async function isSeeThrough(
+export async function findTransparency(
   photo: DecodedPhoto,
   limits: Limits,
   work: Work,
@@ -34,17 +32,4 @@ export async function isSeeThrough(
     }
   }
   return false;
-}
-
-/** Lays the pixels on white paper, in place, for a format that has no transparency. */
-export async function flatten({ data }: Pixels, work: Work): Promise<void> {
-  for (let at = 0; at < data.length; at += CHANNELS) {
-    if (at % BYTES_AT_A_TIME === 0) await checkpoint(work, at / data.length);
-    const paper = 1 - data[at + ALPHA] / FULL;
-    if (paper === 0) continue;
-    for (let channel = at; channel < at + ALPHA; channel++) {
-      data[channel] += Math.round((FULL - data[channel]) * paper);
-    }
-    data[at + ALPHA] = FULL;
-  }
 }

@@ -11,7 +11,7 @@ import { readSharedRecipe } from '../../../src/formats/mypreset/shared-recipe';
 import type { Job } from '../job';
 
 /** A job has one preset, one LUT and one mask at most, and stores none of them. */
-export const UNSTORED = 'unstored';
+const UNSTORED = 'unstored';
 
 const invalidRecipe = (detail: string): Refusal => new Refusal('Invalid job', detail);
 
@@ -19,7 +19,10 @@ const invalidRecipe = (detail: string): Refusal => new Refusal('Invalid job', de
 export async function lookOfJob(job: Job, preset: ImportedPreset | null): Promise<Recipe> {
   const look = preset && (await lookOf(preset, () => Promise.resolve(UNSTORED)));
   const applied = look ? applyPreset(neutralRecipe, { id: UNSTORED, recipe: look }) : neutralRecipe;
-  const faded = setStrength(applied, job.strength ?? applied.presetStrength);
+  const faded = setStrength(
+    applied,
+    job.strength ?? job.recipe?.presetStrength ?? applied.presetStrength,
+  );
   try {
     return tweak(faded, valuesOf(readSharedRecipe(job.recipe ?? {})));
   } catch (error) {
@@ -47,7 +50,7 @@ export function recipeOfJob(
     },
   });
   if (recipe instanceof type.errors) throw invalidRecipe(`recipe.${recipe.summary}`);
-  const hasOwnFrame = 'w' in crop || 'h' in crop;
+  const hasOwnFrame = recipe.crop.w !== 1 || recipe.crop.h !== 1;
   if (hasOwnFrame) return recipe;
   return { ...recipe, crop: cropToAspect(recipe.crop, recipe.crop.aspect, size) };
 }

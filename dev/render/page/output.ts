@@ -1,3 +1,4 @@
+import { nameGiver } from '../../../src/domain/collection/names';
 import { defaultExportOptions, type ExportFormat } from '../../../src/domain/export-options';
 import { matchLight, type Light } from '../../../src/domain/match/match-light';
 import { groups, strengthParameter } from '../../../src/domain/recipe/parameters';
@@ -47,7 +48,7 @@ async function photoOf(
 export async function outputOf(host: ImagingHost, job: Job): Promise<Uint8Array> {
   const preset = await presetOf(host, job);
   const recipe = await lookOfJob(job, preset);
-  const name = preset?.name ?? stemOf(job.out);
+  const name = nameGiver([])(preset?.name ?? stemOf(job.out));
   const extension = extensionOf(job.out);
   if (extension === 'mypreset') {
     const lut = preset?.lut && recipe.lut ? { ...preset.lut, ...recipe.lut } : null;

@@ -115,7 +115,7 @@ describe('one photo', () => {
   test('is rendered again if the app went to the background, where the GPU draws nothing', async () => {
     const { app, services, open, saved } = await phoneWith('a.jpg');
     const { run, save } = await open();
-    const render = vi.spyOn(app.renderer, 'renderInTiles');
+    const render = vi.spyOn(app.renderer, 'eachTile');
     when(
       () => (run.progress?.fraction ?? 0) > 0,
       () => services.device.emit('background'),
