@@ -4,15 +4,11 @@ import type { Skia } from '@shopify/react-native-skia';
 export {
   AlphaType,
   BlendMode,
-  BlurStyle,
   ClipOp,
   ColorType,
   FilterMode,
   ImageFormat,
   MipmapMode,
-  PaintStyle,
-  StrokeCap,
-  StrokeJoin,
   TileMode,
 } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 

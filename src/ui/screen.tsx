@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -29,31 +29,32 @@ export function Screen({
   const column = layout !== 'full' && styles.column;
   return (
     <SafeAreaView style={styles.screen}>
-      <View style={[styles.header, column]}>
-        {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
-        <Text
-          role="heading"
-          variant={onBack ? 'title' : 'display'}
-          numberOfLines={1}
-          style={[styles.fill, !onBack && styles.leadingTitle]}
-        >
-          {title}
-        </Text>
-        {actions}
-      </View>
-      {layout === 'scroll' ? (
-        <ScrollView
-          tabIndex={0}
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.content]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, column]}>{children}</View>
-      )}
-      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.header, column]}>
+          {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+          <Text
+            role="heading"
+            variant={onBack ? 'title' : 'display'}
+            numberOfLines={1}
+            style={[styles.fill, !onBack && styles.leadingTitle]}
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
+        {layout === 'scroll' ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column]}>{children}</View>
+        )}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
     </SafeAreaView>
   );
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { curveSampler } from '../curve';
 import { keysOf } from '../records';
 import { applyPreset, paste, setStrength, takeOffPreset, tweak } from './applying';
 import { sliderRows } from './fields';
@@ -49,7 +50,11 @@ describe('applying a preset', () => {
   });
 
   test('browsing whole looks never piles them up', () => {
-    expect([teal, grain, warm].reduce(applyPreset, edited)).toEqual(applyPreset(edited, warm));
+    fc.assert(
+      fc.property(fc.array(fc.constantFrom(teal, warm, grain, glow, bright)), (tried) => {
+        expect([...tried, warm].reduce(applyPreset, edited)).toEqual(applyPreset(edited, warm));
+      }),
+    );
   });
 
   test('a partial preset goes on top, and None returns to the look beneath', () => {
@@ -92,6 +97,23 @@ describe('strength', () => {
         recipe: withValues({}, { [path]: max }),
       });
       expect(valueAt(setStrength(full, 50), path)).toBe(max / 2);
+    },
+  );
+
+  test.each([2, 16])(
+    'at 0 a curve of %i points with its ends moved in changes nothing',
+    (length) => {
+      const luma = Array.from({ length }, (_, at) => ({
+        x: 0.15 + (0.7 * at) / (length - 1),
+        y: at / (length - 1),
+      }));
+      const faded = setStrength(
+        applyPreset(neutralRecipe, { id: 'crushed', recipe: { curves: { luma } } }),
+        0,
+      );
+      expect(recipeSchema.allows(faded)).toBe(true);
+      for (const tone of [0, 0.1, 0.5, 1])
+        expect(curveSampler(faded.curves.luma)(tone)).toBeCloseTo(tone, 4);
     },
   );
 

@@ -20,10 +20,16 @@ const release = <Layer extends PresetLayer>(layer: Layer, values: Values): Layer
   replaced: valuesWhere(layer.replaced, (path) => !(path in values)),
 });
 
+/** A preset between two others keeps its strength from then on, and comes off with the lowest. */
+const absorb = <Layer extends PresetLayer>(lowest: Layer, between: PresetLayer): Layer => ({
+  ...release(lowest, between.look),
+  replaced: { ...between.replaced, ...lowest.replaced },
+});
+
 /** A whole look takes every preset off, and a partial one only a preset that it fully covers. */
 function makeRoom(recipe: Recipe, incoming: Values, isWhole: boolean): Recipe {
   if (!recipe.applied) return recipe;
-  const isCovered = isWhole || keysOf(recipe.applied.look).every((path) => path in incoming);
+  const isCovered = isWhole || keysOf(recipe.applied.replaced).every((path) => path in incoming);
   return isCovered ? makeRoom(takeOffPreset(recipe), incoming, isWhole) : recipe;
 }
 
@@ -35,9 +41,8 @@ export function applyPreset(
   const look = groupValuesOf(preset.recipe);
   const base = makeRoom(recipe, look, held.includes('tone') && held.includes('color'));
   const { applied, presetId, presetStrength } = base;
-  // Only the lowest preset is remembered; one in between stays as if it had been set by hand.
   const beneath = applied?.beneath
-    ? release(applied.beneath, applied.look)
+    ? absorb(applied.beneath, applied)
     : applied && { presetId, presetStrength, look: applied.look, replaced: applied.replaced };
   return {
     ...withValues(base, look),

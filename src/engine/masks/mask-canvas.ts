@@ -7,7 +7,7 @@ import { serialOf } from '../layer-cache';
 import { blankPixels, CHANNELS, imageFromPixels, pastePixels } from '../raster';
 import { allOf } from '../regions';
 import type { Renderer } from '../renderer';
-import type { Scene } from '../scene';
+import type { Source } from '../scene';
 import { AlphaType, type SkiaApi } from '../skia';
 import { brushStep, type Dash } from './brush-step';
 
@@ -31,7 +31,7 @@ function cutOut({ width, data }: Pixels, region: Rect): Pixels {
   return part;
 }
 
-/** A copy of a scene's mask that can be painted on, at the size of the photo's preview copy. */
+/** A mask that can be painted on, at the size of the photo's preview copy. It starts empty. */
 export class MaskCanvas {
   private readonly photo: Bitmap;
   /** Black, so they are the same premultiplied or not. */
@@ -41,18 +41,21 @@ export class MaskCanvas {
   constructor(
     private readonly skia: SkiaApi,
     private readonly renderer: Renderer,
-    { source, mask }: Pick<Scene, 'source' | 'mask'>,
+    source: Source,
   ) {
     this.photo = bitmapOf(source.preview);
-    const { size } = this.photo;
-    const copy = mask && { name: 'copyMask', sksl: COPY, inputs: { mask: whole(bitmapOf(mask)) } };
-    this.pixels = copy ? renderer.paint(passOf(size, copy)) : blankPixels(size);
+    this.pixels = blankPixels(this.photo.size);
   }
 
   /** Lent until the next change. */
   get image(): SkImage {
     this.snapshot ??= imageFromPixels(this.skia, this.pixels, AlphaType.Premul);
     return this.snapshot;
+  }
+
+  copy(mask: SkImage): void {
+    const step = { name: 'copyMask', sksl: COPY, inputs: { mask: whole(bitmapOf(mask)) } };
+    this.apply(step, allOf(this.photo.size));
   }
 
   /** Only the pixels near the dash are drawn again, so a long stroke gets no slower. */
@@ -65,8 +68,10 @@ export class MaskCanvas {
     this.apply({ name: 'invertMask', sksl: INVERT }, allOf(this.photo.size));
   }
 
+  /** Frees the lent image. */
   dispose(): void {
     this.snapshot?.dispose();
+    this.snapshot = null;
   }
 
   private apply(step: Step, region: Rect): void {
@@ -78,9 +83,8 @@ export class MaskCanvas {
       key: serialOf(step),
       generate: (skia, part) => imageFromPixels(skia, cutOut(this.pixels, part), AlphaType.Premul),
     };
-    const pass = passOf(size, { ...step, inputs: { ...step.inputs, mask: around(before, 0) } });
+    const pass = passOf(size, { ...step, inputs: { mask: around(before, 0), ...step.inputs } });
     pastePixels(this.pixels, this.renderer.paint(pass, region), region);
-    this.snapshot?.dispose();
-    this.snapshot = null;
+    this.dispose();
   }
 }

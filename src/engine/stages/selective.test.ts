@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { painted, renderer } from '../../../test/support/rendering';
+import { exported, painted, renderer } from '../../../test/support/rendering';
 import { skia } from '../../../test/support/skia';
 import { defaultLimits } from '../../domain/limits';
 import type { Pixels } from '../../domain/pixels';
@@ -73,13 +73,9 @@ test('the mask stays on its subject through crop, straighten, perspective, turn 
   const whole = colorsOf(render({ ...neutralRecipe, crop }));
   const recipe = withSelective({ ...neutralRecipe, crop }, { bgRemoved: true });
   const tiling = new Renderer(skia, { ...defaultLimits, tileEdge: 16 });
-  const exported = await tiling.renderInTiles(
-    sceneOf(recipe),
-    tiling.outputSize(sceneOf(recipe)),
-    {},
-  );
+  const tiled = await exported(tiling, sceneOf(recipe), tiling.outputSize(sceneOf(recipe)), {});
   expect(whole.filter(([red]) => red > 150).length).toBeGreaterThan(100);
-  for (const cutOut of [render(recipe), exported].map(colorsOf)) {
+  for (const cutOut of [render(recipe), tiled].map(colorsOf)) {
     const misses = whole.map(([red], at) => Math.abs(Math.min(1, red / 160) - cutOut[at][3] / 255));
     expect(Math.max(...misses)).toBeLessThan(0.2);
   }

@@ -30,20 +30,18 @@ export class MaskEditor {
     makeObservable<MaskEditor, 'showNewest'>(this, { draft: observableRef, showNewest: action });
   }
 
-  /** `radius` is in long edges of the source. Null while the photo is not on show. */
+  /** `radius` is in long edges of the source. Null when nothing can be painted. */
   beginStroke(brush: Brush, radius: number, start: Point): Stroke | null {
-    const canvas = this.openCanvas();
+    const canvas = this.openCanvas((fresh) =>
+      fresh.paint({ from: start, to: start, radius }, brush),
+    );
     if (!canvas) return null;
     let from = start;
-    const paintTo = (to: Point): void => {
-      canvas.paint({ from, to, radius }, brush);
-      from = to;
-      this.showNewest();
-    };
-    paintTo(start);
     return {
-      reach(point): void {
-        if (distance(from, point) >= LEAST_DASH * radius) paintTo(point);
+      reach: (to): void => {
+        if (distance(from, to) < LEAST_DASH * radius || !this.unsaved.includes(canvas)) return;
+        this.draw(canvas, () => canvas.paint({ from, to, radius }, brush));
+        from = to;
       },
       finish: () => this.save(canvas),
       discard: () => this.close(canvas),
@@ -51,11 +49,8 @@ export class MaskEditor {
   }
 
   invert(): void {
-    const canvas = this.openCanvas();
-    if (!canvas) return;
-    canvas.invert();
-    this.showNewest();
-    this.save(canvas);
+    const canvas = this.openCanvas((fresh) => fresh.invert());
+    if (canvas) this.save(canvas);
   }
 
   async clear(): Promise<void> {
@@ -68,16 +63,32 @@ export class MaskEditor {
     return this.saves.settled();
   }
 
-  private openCanvas(): MaskCanvas | null {
+  private openCanvas(begin: (canvas: MaskCanvas) => void): MaskCanvas | null {
     const { scene, core } = this.editor;
     if (!scene) return null;
     const mask = this.draft ?? scene.mask;
-    const canvas = new MaskCanvas(core.services.skia, core.renderer, { ...scene, mask });
+    const canvas = new MaskCanvas(core.services.skia, core.renderer, scene.source);
     this.unsaved.push(canvas);
+    this.draw(canvas, () => {
+      if (mask) canvas.copy(mask);
+      begin(canvas);
+    });
     return canvas;
   }
 
+  /** The system can take the GPU away at any time. That costs the change in hand, and no more. */
+  private draw(canvas: MaskCanvas, change: () => void): void {
+    try {
+      change();
+      this.showNewest();
+    } catch (error) {
+      this.close(canvas);
+      this.editor.core.notices.fail(error, 'The selection could not be drawn');
+    }
+  }
+
   private save(canvas: MaskCanvas): void {
+    if (!this.unsaved.includes(canvas)) return;
     const { editor } = this;
     const isOnShow = (): boolean => !editor.scene || editor.scene.recipe === editor.recipe;
     void this.saves.run(async () => {

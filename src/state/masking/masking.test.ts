@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { testServices } from '../../../test/support/services';
 import { defaultBrush, type Brush } from '../../domain/brush';
 import { noSubject } from '../../domain/no-subject';
@@ -89,6 +89,21 @@ test('on a full disk a stroke is taken back, and the user is told', async () => 
   services.files.isFull = true;
   strokeDown(0.2).finish();
   expect([await storedAt(20), masks.draft, messages]).toEqual([null, null, ['Storage is full']]);
+});
+
+test('when the GPU fails in mid-stroke, that stroke is dropped and the next one works', async () => {
+  const { editor, messages, strokeDown, storedAt } = await openEditor();
+  const stroke = strokeDown(0.2);
+  vi.spyOn(editor.core.renderer, 'paint').mockImplementationOnce(() => {
+    throw new Error('The context was lost');
+  });
+  stroke.reach({ x: 0.5, y: 0.5 });
+  stroke.finish();
+  strokeDown(0.8).finish();
+  expect([await storedAt(20, 80), messages]).toEqual([
+    [0, 255],
+    ['The selection could not be drawn'],
+  ]);
 });
 
 test('a masker that fails leads to touch selection', async () => {

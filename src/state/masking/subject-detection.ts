@@ -2,6 +2,7 @@ import { makeAutoObservable } from 'mobx';
 import { noSubject } from '../../domain/no-subject';
 import type { Selective } from '../../domain/recipe/recipe';
 import { checkpoint, type Work } from '../../domain/work';
+import { renderInForeground } from '../../imaging/in-foreground';
 import type { EditorStore } from '../editing/editor-store';
 import { adoptMask, MASK_NOT_SAVED } from './adopt-mask';
 
@@ -28,9 +29,9 @@ export class SubjectDetection {
     this.progress = 0;
     try {
       // A masker that fails has found nothing: either way, touch selection is the way on.
-      const png = await core.services.subjectMasker
-        .mask(scene.source.preview, work)
-        .catch(() => null);
+      const png = await renderInForeground(core, work, (attempt) =>
+        core.services.subjectMasker.mask(scene.source.preview, attempt),
+      ).catch(() => null);
       await checkpoint(work, 1);
       if (png) await adoptMask(this.editor, png, this.along);
       else core.notices.show(noSubject);
