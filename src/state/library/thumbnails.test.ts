@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { exposed, libraryPhone, type LibraryPhone } from '../../../test/support/library-phone';
 import { swapCube } from '../../../test/support/preset-phone';
 import { cropAction } from '../../domain/batch-actions';
@@ -52,4 +52,17 @@ test('a missing LUT is named on its own edit, which is neither reset nor drawn w
   expect(await phone.recipeOf(broken)).toEqual(recipe);
   expect(await thumbnailOf(phone, sound)).not.toBeNull();
   expect(phone.library.problemOf(sound)).toBeUndefined();
+});
+
+test('no thumbnail is made in the background, where iOS would render it black', async () => {
+  const phone = await libraryPhone();
+  const { device } = phone.services;
+  const [id] = await phone.pick(0);
+  const waits = vi.spyOn(device, 'inForeground');
+  device.emit('background');
+  const thumbnail = thumbnailOf(phone, id);
+  await vi.waitFor(() => expect(waits).toHaveBeenCalled(), 30_000);
+  expect(phone.library.summary(id)?.thumbnail).toBeNull();
+  device.emit('foreground');
+  expect(await thumbnail).not.toBeNull();
 });

@@ -7,6 +7,7 @@ import { isSeeThrough } from '../../domain/see-through';
 import { SerialQueue } from '../../domain/serial-queue';
 import { checkpoint } from '../../domain/work';
 import { encodePixels } from '../../imaging/encode';
+import { renderInForeground } from '../../imaging/in-foreground';
 import type { Encoding } from '../../ports/codecs';
 import { writeThumbnail } from '../../storage/edits/edit-rows';
 import type { Core } from '../core';
@@ -91,7 +92,9 @@ export class Thumbnails {
   private async render({ photo, recipe }: Edit): Promise<string> {
     const { services, storage, scenes, renderer } = this.core;
     const pixels = await scenes.use(photo, recipe, (scene) =>
-      renderer.render(scene, { size: shrinkTo(renderer.outputSize(scene), EDGE) }),
+      renderInForeground(this.core, {}, (work) =>
+        renderer.renderInTiles(scene, shrinkTo(renderer.outputSize(scene), EDGE), work),
+      ),
     );
     const encoding: Encoding = isSeeThrough(photo, recipe) ? { format: 'png' } : OPAQUE;
     const bytes = await encodePixels(services, pixels, encoding);

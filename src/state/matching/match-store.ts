@@ -7,6 +7,7 @@ import { strengthParameter } from '../../domain/recipe/parameters';
 import { neutralRecipe, type Match } from '../../domain/recipe/recipe';
 import { problemOf } from '../../domain/refusal';
 import { checkpoint, partOf, type Work } from '../../domain/work';
+import { renderInForeground } from '../../imaging/in-foreground';
 import type { Core } from '../core';
 import type { Library } from '../library/library';
 import { measureLight } from './measure-light';
@@ -92,7 +93,7 @@ export class MatchStore {
       try {
         const edit = await this.library.open(id);
         const light = await scenes.use(edit.photo, neutralRecipe, ({ source }) =>
-          measureLight(renderer, source),
+          renderInForeground(this.core, {}, () => Promise.resolve(measureLight(renderer, source))),
         );
         shots.push({ edit, light });
       } catch (error) {
