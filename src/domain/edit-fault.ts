@@ -12,7 +12,8 @@ export const editFaults = {
   },
   copyLost: {
     message: 'Photo not on this device',
-    detail: 'Your adjustments are safe. Choose Find photos and pick the photo again.',
+    detail:
+      'Your adjustments are safe. Choose Find photos and pick the photo again. If you have retouched it in your library, revert that first.',
   },
 } as const satisfies Record<string, Problem>;
 

@@ -7,7 +7,7 @@ export interface EditGroup {
 }
 
 /** The order of the pick, with a duplicate just after its source. */
-export const bySeriesOrder = (a: EditSummary, b: EditSummary): number =>
+const bySeriesOrder = (a: EditSummary, b: EditSummary): number =>
   a.position - b.position || a.createdAt - b.createdAt;
 
 /** Most recently changed first. A series moves as one, and a series of one is a single photo. */

@@ -41,7 +41,8 @@ export function FreeUpSpaceSheet({ use, onRemove, onClose }: Props): ReactElemen
       {spareCopies.length > 0 && (
         <Text tone="muted">
           This removes the app’s copy of {photosIn(spareCopies)}. Your edits stay, and each gets its
-          photo from your library when you open it.
+          photo from your library when you open it. A photo that you have retouched there since must
+          be reverted first.
         </Text>
       )}
       {soleCopies.length > 0 && (

@@ -1,3 +1,4 @@
+import { when } from 'mobx';
 import { describe, expect, test } from 'vitest';
 import { exposed, libraryPhone, plainPhoto } from '../../../test/support/library-phone';
 import { cropAction } from '../../domain/batch-actions';
@@ -31,10 +32,11 @@ describe('Original missing', () => {
     const [[assetId, original]] = photoLibrary.originals;
     photoLibrary.originals.clear();
     library.thumbnails.watch(id);
-    await expect.poll(() => library.availability.faultOf(id)).toBe('originalMissing');
+    await when(() => library.availability.faultOf(id) !== undefined);
+    expect(library.problemOf(id)?.message).toBe('Original missing');
     photoLibrary.originals.set(assetId, original);
     services.device.emit('foreground');
-    await expect.poll(() => library.availability.faultOf(id)).toBeUndefined();
+    await when(() => library.problemOf(id) === undefined);
   });
 
   test('does not show under limited access, for a photo with no id, or for one in the cloud', async () => {

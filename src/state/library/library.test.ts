@@ -70,7 +70,8 @@ describe('picking', () => {
       services.photoLibrary.willPick('late.png', await plainPhoto()),
     ];
     const { library } = await libraryPhone(services);
-    await expect.poll(() => library.all).toMatchObject([{ name: 'late.png' }]);
+    await when(() => library.all.length > 0);
+    expect(library.all).toMatchObject([{ name: 'late.png' }]);
   });
 });
 

@@ -8,7 +8,7 @@ const COPY_KINDS: readonly FileKind[] = ['photo', 'preview', 'converted'];
 export type FileSet = readonly StoredFile[];
 
 export interface StorageUse {
-  /** Copies that the library can give again, or that no edit uses. */
+  /** Copies that the library can give again. */
   readonly spareCopies: FileSet;
   /** Copies that only "Find photos" would bring back. */
   readonly soleCopies: FileSet;
@@ -18,13 +18,13 @@ export interface StorageUse {
 
 export const bytesOf = (files: FileSet): number => files.reduce((sum, file) => sum + file.size, 0);
 
-/** The photos of these edits that the library cannot give again. */
-async function unfetchableHashes(core: Core, edits: readonly EditSummary[]): Promise<Set<string>> {
-  const hashes = new Set(edits.map(({ photo }) => photo.hash));
+async function fetchableHashes(core: Core, edits: readonly EditSummary[]): Promise<Set<string>> {
+  const hashes = new Set<string>();
   const { photoLibrary } = core.services;
   if ((await photoLibrary.access()) !== 'full') return hashes;
   for (const { assetId, photo } of edits) {
-    if (assetId !== null && (await photoLibrary.has(assetId))) hashes.delete(photo.hash);
+    if (assetId === null || hashes.has(photo.hash)) continue;
+    if (await photoLibrary.has(assetId)) hashes.add(photo.hash);
   }
   return hashes;
 }
@@ -34,11 +34,11 @@ export async function measureStorage(
   edits: readonly EditSummary[],
 ): Promise<StorageUse> {
   const files = await core.storage.files.listAll();
-  const unfetchable = await unfetchableHashes(core, edits);
+  const fetchable = await fetchableHashes(core, edits);
   const copies = files.filter(({ kind }) => COPY_KINDS.includes(kind));
   return {
-    spareCopies: copies.filter(({ name }) => !unfetchable.has(name)),
-    soleCopies: copies.filter(({ name }) => unfetchable.has(name)),
+    spareCopies: copies.filter(({ name }) => fetchable.has(name)),
+    soleCopies: copies.filter(({ name }) => !fetchable.has(name)),
     others: files.filter(({ kind }) => !COPY_KINDS.includes(kind)),
   };
 }
