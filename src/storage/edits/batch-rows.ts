@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { BATCH_UNDO_TIME, type BatchStep } from '../../domain/batch';
 import type { Database, Row } from '../../ports/database';
 import { storedRecipe } from './edit-schema';
+import { insertRows } from './insert-rows';
 
 const labelRow = type({ label: 'string' });
 
@@ -40,10 +41,10 @@ export async function replaceBatch(
     label,
     now + BATCH_UNDO_TIME,
   ]);
-  for (const { id, change } of steps) {
-    await database.run(
-      'INSERT INTO batchSteps (editId, recipeBefore, recipeAfter) VALUES (?, ?, ?)',
-      [id, change && JSON.stringify(change.before), change && JSON.stringify(change.after)],
-    );
-  }
+  const rows = steps.map(({ id, change }) => [
+    id,
+    change && JSON.stringify(change.before),
+    change && JSON.stringify(change.after),
+  ]);
+  await insertRows(database, 'batchSteps', ['editId', 'recipeBefore', 'recipeAfter'], rows);
 }

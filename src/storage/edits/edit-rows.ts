@@ -2,6 +2,7 @@ import { shapeOf, type Edit, type EditSummary, type Origin } from '../../domain/
 import { EditUnavailable } from '../../domain/edit-fault';
 import type { Database, SqlValue } from '../../ports/database';
 import { columnValuesOf, editColumns, editOf, summaryOf } from './edit-schema';
+import { insertRows } from './insert-rows';
 
 const COLUMNS = editColumns.join(', ');
 
@@ -34,19 +35,10 @@ export async function insertEdits(
   database: Database,
   edits: readonly Edit[],
 ): Promise<EditSummary[]> {
-  const summaries: EditSummary[] = [];
-  for (const { recipe, ...summary } of edits) {
-    await database.run(
-      `INSERT INTO edits (${COLUMNS}) VALUES (${editColumns.map(() => '?').join(', ')})`,
-      columnValuesOf(summary),
-    );
-    await database.run('INSERT INTO recipes (editId, recipe) VALUES (?, ?)', [
-      summary.id,
-      JSON.stringify(recipe),
-    ]);
-    summaries.push(summary);
-  }
-  return summaries;
+  const recipes = edits.map(({ id, recipe }) => [id, JSON.stringify(recipe)]);
+  await insertRows(database, 'edits', editColumns, edits.map(columnValuesOf));
+  await insertRows(database, 'recipes', ['editId', 'recipe'], recipes);
+  return [...edits];
 }
 
 export async function writeRecipe(
