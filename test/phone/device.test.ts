@@ -13,7 +13,7 @@ import { bytesOf, leaveFile, textOf } from './support/disk';
 import { isIos, native } from './support/native-modules';
 
 const clock = new ManualClock();
-const listening = jest.mocked(AppState).addEventListener;
+const listening = jest.spyOn(AppState, 'addEventListener');
 
 function tellApp(event: string, state?: string) {
   for (const [type, listener] of listening.mock.calls) if (type === event) listener(state as never);
@@ -80,8 +80,9 @@ test('one share sheet carries a file or a series, and closing it is no error', a
   native.openShareSheet.mockResolvedValue({ success: false, message: 'CANCELED' });
   await sharing.share(['cache/Warm Dusk.mypreset']);
   await sharing.share(['cache/a.jpg', 'cache/b.jpg']);
+  const url = expect.stringMatching(/^file:.*Warm%20Dusk.mypreset$/);
   expect(native.openShareSheet.mock.calls.flat()).toMatchObject([
-    { url: expect.stringMatching(/^file:.*Warm%20Dusk.mypreset$/) },
+    isIos ? { urls: [url] } : { url },
     { urls: [files.uri('cache/a.jpg'), files.uri('cache/b.jpg')] },
   ]);
 });

@@ -101,10 +101,11 @@ describe('the Android project', () => {
     );
   }
   const MAIN = 'android/app/src/main/AndroidManifest.xml';
+  const linkedFolders = linkedAndroidFolders();
 
   /** As Gradle merges them: the libraries, then the main manifest, then the build type's. */
   function permissionsOf(buildType: string) {
-    const libraries = linkedAndroidFolders().map((folder) =>
+    const libraries = linkedFolders.map((folder) =>
       join(relative(ROOT, folder), 'src/main/AndroidManifest.xml'),
     );
     const manifests = [...libraries, MAIN, `android/app/src/${buildType}/AndroidManifest.xml`];
