@@ -31,9 +31,9 @@ export class Painter {
     this.offscreen = new Offscreen(skia, Math.min(limits.tileEdge, limits.textureEdge));
   }
 
-  draw(canvas: SkCanvas, pass: Pass, region: Rect): void {
+  draw(canvas: SkCanvas, pass: Pass, region: Rect, blendMode: BlendMode): void {
     this.cache.startRender();
-    this.withDrawing(pass, region, BlendMode.SrcOver, (draw) => draw(canvas));
+    this.withDrawing(pass, region, blendMode, (draw) => draw(canvas));
   }
 
   pixelsOf(pass: Pass, region: Rect, alphaType: AlphaType = AlphaType.Premul): Pixels {
@@ -79,7 +79,7 @@ export class Painter {
     pass: Pass,
     region: Rect,
     blendMode: BlendMode,
-    use: (draw: Draw) => Result,
+    job: (draw: Draw) => Result,
   ): Result {
     const parts = partsOf(pass, region, this.limits.textureEdge).map((part) => ({
       ...part,
@@ -91,7 +91,7 @@ export class Painter {
         part.paint.setBlendMode(blendMode);
         this.load(part.paint, part);
       }
-      return use((canvas) => parts.forEach((part) => canvas.drawRect(part.region, part.paint)));
+      return job((canvas) => parts.forEach((part) => canvas.drawRect(part.region, part.paint)));
     } finally {
       parts.forEach(({ paint }) => paint.dispose());
     }

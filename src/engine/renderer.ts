@@ -9,7 +9,7 @@ import { outputSizeOf, planOf, type Layout, type Plan } from './plan';
 import { blankPixels, pastePixels } from './raster';
 import { allOf, visitTiles } from './regions';
 import type { Scene } from './scene';
-import { AlphaType, type SkiaApi } from './skia';
+import { AlphaType, BlendMode, type SkiaApi } from './skia';
 
 /** An export of more tiles than this repays compiling a shader with its own numbers in it. */
 const TILES_WORTH_A_SHADER = 6;
@@ -51,7 +51,8 @@ export class Renderer {
     canvas.save();
     try {
       canvas.translate(plan.margin, plan.margin);
-      this.painter.draw(canvas, plan.pass, inPass(plan, region));
+      const blendMode = plan.isOpaque ? BlendMode.Src : BlendMode.SrcOver;
+      this.painter.draw(canvas, plan.pass, inPass(plan, region), blendMode);
     } finally {
       canvas.restore();
     }
@@ -72,7 +73,7 @@ export class Renderer {
     scene: Scene,
     size: Size,
     work: Work,
-    use: (tile: Pixels, at: Point) => void,
+    take: (tile: Pixels, at: Point) => void,
   ): Promise<void> {
     const plan = planOf(scene, size);
     const { tileEdge } = this.limits;
@@ -80,7 +81,9 @@ export class Renderer {
     const pass = { ...plan.pass, isFixed };
     // A smaller export reads several pixels of the source for each of its own.
     const edge = size.width < outputSizeOf(scene).width ? Math.ceil(tileEdge / 2) : tileEdge;
-    await visitTiles(size, edge, work, (tile) => use(this.pixelsOf({ ...plan, pass }, tile), tile));
+    await visitTiles(size, edge, work, (tile) =>
+      take(this.pixelsOf({ ...plan, pass }, tile), tile),
+    );
   }
 
   /** For a picture that no recipe describes, such as a mask. The pixels are premultiplied. */
