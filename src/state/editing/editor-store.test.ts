@@ -116,6 +116,8 @@ describe('the scene', () => {
       touched: 'basic.contrast',
     });
     expect(readSettled).toHaveBeenCalledOnce();
+    editor.endGesture();
+    expect(editor.scene?.touched).toBeNull();
   });
 
   test('names a missing LUT, keeps the recipe, and comes back with Undo', async () => {

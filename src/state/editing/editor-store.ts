@@ -24,7 +24,6 @@ export class EditorStore {
   readonly live: LiveScene;
   /** The recipe under the finger. It joins the history when the gesture ends. */
   private draft: Recipe | null = null;
-  /** Outlasts its gesture, because letting it go would cost one more frame. */
   private touched: Control | null = null;
   private readonly closers: (() => void)[] = [];
 
@@ -109,11 +108,12 @@ export class EditorStore {
 
   endGesture(): void {
     this.subject.history.push(this.recipe);
-    this.draft = null;
+    this.cancelGesture();
   }
 
   cancelGesture(): void {
     this.draft = null;
+    this.touched = null;
   }
 
   undo(): void {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { openEditor } from '../../../test/support/open-editor';
@@ -64,9 +65,21 @@ test('nothing is rendered while a finger is down', async () => {
   request('waiting');
   editor.beginGesture();
   services.clock.advance(60_000);
+  await setImmediate();
   expect(opened).not.toHaveBeenCalled();
   editor.endGesture();
   expect(await wait('waiting')).toMatch(/^data:image\/jpeg/);
+});
+
+test('nothing is rendered in the background, where iOS would give black', async () => {
+  const { services, request, wait, opened } = await openQueue();
+  request('waiting');
+  services.device.emit('background');
+  services.clock.advance(60_000);
+  await setImmediate();
+  expect(opened).not.toHaveBeenCalled();
+  services.device.emit('foreground');
+  expect(await wait('waiting')).toMatch(/^data:/);
 });
 
 test('a preset whose LUT is missing fails alone', async () => {

@@ -3,6 +3,7 @@ import type { Recipe } from '../../domain/recipe/recipe';
 import { isSeeThrough } from '../../domain/see-through';
 import type { View } from '../../engine/renderer';
 import { dataUriOf } from '../../imaging/data-uri';
+import { renderInForeground } from '../../imaging/in-foreground';
 import type { Encoding } from '../../ports/codecs';
 import type { Core } from '../core';
 import { keyOfPhoto, openPhoto, type Photo } from './photo';
@@ -77,7 +78,7 @@ export class ThumbnailQueue {
   private async serveNext(): Promise<void> {
     const job = this.waiting.values().next().value;
     if (job && !this.isPaused) {
-      const uri = await this.render(job).catch(() => null);
+      const uri = await renderInForeground(this.core, {}, () => this.render(job)).catch(() => null);
       if (uri) this.keep(keyOfOrder(job), uri);
       if (this.waiting.delete(job)) job.deliver(uri);
     }

@@ -1,4 +1,3 @@
-import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { tweak } from '../../../../domain/recipe/applying';
@@ -16,7 +15,19 @@ const hasLooseLut = ({ lut, applied }: Recipe): boolean => lut !== null && !appl
 export const AdjustPanel = observer(function AdjustPanel({ editor }: PanelProps): ReactElement {
   return (
     <SliderList>
-      {computed(() => hasLooseLut(editor.settled)).get() && (
+      {editor.settled.match && (
+        <EditorSlider
+          editor={editor}
+          control="match"
+          range={{ ...strengthParameter, label: 'Match' }}
+          read={({ match }) => match?.amount ?? 0}
+          write={(recipe, amount) => ({
+            ...recipe,
+            match: recipe.match && { ...recipe.match, amount },
+          })}
+        />
+      )}
+      {hasLooseLut(editor.settled) && (
         <EditorSlider
           editor={editor}
           control="lut"
