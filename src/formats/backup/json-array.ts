@@ -26,7 +26,7 @@ class ArraySplitter {
     for (let at = 0; at < piece.length; at++) {
       if (this.isInString) at = this.skipString(piece, at);
       else if (this.endsElement(piece[at], at) && this.start !== null) {
-        const element = joinBytes([...this.parts, piece.subarray(this.start, at)]);
+        const element = joinBytes(...this.parts, piece.subarray(this.start, at));
         this.parts = [];
         this.start = null;
         yield element;
