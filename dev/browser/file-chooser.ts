@@ -22,7 +22,8 @@ export function chooseFiles(options: { accept?: string; multiple: boolean }): Pr
 export const toPickedFile = (file: File): PickedFile => ({
   name: file.name,
   size: file.size,
-  uri: URL.createObjectURL(file),
+  // Nothing opens this address. An object URL would keep the file in memory for good.
+  uri: `chosen:${file.name}`,
   read: async (offset = 0, length = file.size) =>
     new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
 });

@@ -26,8 +26,7 @@ export const folderFiles = (locate: Locate): Files => ({
   },
   write: (path, bytes) => ifRoom(() => dataFolder.write(locate(path), bytes)),
   writePieces: (path, pieces) => ifRoom(() => dataFolder.writePieces(locate(path), pieces)),
-  adopt: (file, path) =>
-    ifRoom(async () => dataFolder.write(locate(path), await (await fetch(file.uri)).blob())),
+  adopt: (file, path) => ifRoom(async () => dataFolder.write(locate(path), await file.read())),
   remove: (path) => dataFolder.remove(locate(path)),
   uri: (path) => dataUrl('file', locate(path)),
 });
