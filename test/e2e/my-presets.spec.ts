@@ -151,6 +151,7 @@ test('Acceptance check 5: a LUT imports, Acceptance check 6: a short one is refu
     await press(app, 'Fresh');
     await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
     await app.slider('Exposure').press('End');
+    await expect(app.slider('Exposure')).toHaveAttribute('aria-valuenow', '5');
     await press(app, 'Done', 'Fresh', 'Export .mypreset');
     const edited = await takeShared(app);
     expect(JSON.parse(edited.bytes.toString())).toMatchObject({

@@ -24,6 +24,7 @@ function cubeNote({ recipe }: Preset): string {
 }
 
 function actionsFor(app: AppState, preset: Preset): MenuAction[] {
+  const { collection, presetSharing } = app;
   const { id } = preset;
   const forAny: MenuAction[] = [
     { label: 'Duplicate', icon: CopyPlus, run: () => duplicatePreset(app, preset) },
@@ -34,12 +35,16 @@ function actionsFor(app: AppState, preset: Preset): MenuAction[] {
     { label: 'Edit', icon: SlidersHorizontal, run: () => router.navigate(`/edit-preset/${id}`) },
     { label: 'Rename', icon: Pencil, run: () => router.navigate(`/sheets/rename-preset?id=${id}`) },
     ...forAny,
-    { label: 'Export .mypreset', icon: Share, run: () => app.presetSharing.shareMypreset(preset) },
+    {
+      label: 'Export .mypreset',
+      icon: Share,
+      run: async () => presetSharing.shareMypreset(await collection.latest(preset)),
+    },
     {
       label: 'Export .cube',
       detail: cubeNote(preset),
       icon: Box,
-      run: () => app.presetSharing.shareCube(preset),
+      run: async () => presetSharing.shareCube(await collection.latest(preset)),
     },
     { label: 'Delete', icon: Trash, destructive: true, run: () => deletePresets(app, [preset]) },
   ];

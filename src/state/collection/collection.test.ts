@@ -32,6 +32,15 @@ test('saves that overlap still get different names', async () => {
   expect(phone.names()).toEqual(['Dusk', 'Dusk (2)', 'Dusk (3)']);
 });
 
+test('a preset shared or duplicated while its edit is being stored holds that edit', async () => {
+  const { collection, save } = await presetPhone();
+  const preset = await save('Dusk');
+  const recipe = { effects: { grain: 30 } };
+  void collection.setRecipe(preset.id, recipe);
+  const taken = await Promise.all([collection.latest(preset), collection.duplicate(preset.id)]);
+  expect(taken).toMatchObject([{ recipe }, { recipe }]);
+});
+
 test('a new name clashes with other presets, but not with the old name', async () => {
   const phone = await presetPhone();
   const [dusk, dawn] = [await phone.save('Dusk'), await phone.save('Dawn')];

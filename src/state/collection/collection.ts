@@ -92,6 +92,12 @@ export class Collection {
     throw new Refusal('Built-in presets cannot be changed', 'Duplicate it, then change the copy.');
   }
 
+  /** The preset as it stands once the changes under way are stored. */
+  async latest(preset: Preset): Promise<Preset> {
+    await this.changes.settled();
+    return this.find(preset.id) ?? preset;
+  }
+
   isFavorite(id: string): boolean {
     const preset = this.find(id);
     if (preset && isCustom(preset)) return preset.favorite;
@@ -126,7 +132,7 @@ export class Collection {
   }
 
   async duplicate(id: string): Promise<CustomPreset> {
-    const original = this.find(id) ?? this.editable(id);
+    const original = await this.latest(this.find(id) ?? this.editable(id));
     const name = nameGiver([original.name])(original.name);
     const pack = isCustom(original) ? original.pack : null;
     const [copy] = await this.add([{ name, recipe: original.recipe, favorite: false, pack }]);
