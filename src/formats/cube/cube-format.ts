@@ -6,7 +6,7 @@ import type { ImportedLut, ImportedPreset } from '../imported-preset';
 import type { Origin, PresetFormat } from '../preset-format';
 import { unsupportedLut } from '../refusals';
 import { parseCube } from './parse-cube';
-import { writeCube, writeLut } from './write-cube';
+import { writeLut } from './write-cube';
 
 /** A longer file is rewritten: as base64 in a `.mypreset`, it could pass the limit on imports. */
 const LONGEST_KEPT_FILE = 20 * MEGABYTE;

@@ -1,3 +1,4 @@
+import { isKelvin } from '../kelvin';
 import { upgradeProcess } from './older-process';
 import {
   groupAt,
@@ -32,7 +33,6 @@ const typicalAutoTone = {
 };
 
 const MONOCHROME_NAME = /monochrom|gr[ae]yscale|^B&W|black (&|and) white|acros/i;
-const LOWEST_KELVIN = 2000;
 
 export function isMonochrome(settings: Settings): boolean {
   const look = groupAt(settings, 'Look');
@@ -49,7 +49,8 @@ export function isMonochrome(settings: Settings): boolean {
 
 /** Some tools write a relative white balance under the names of the absolute one. */
 function withRelativeWhiteBalance(settings: Settings): Settings {
-  if ((numberAt(settings, 'Temperature') ?? LOWEST_KELVIN) >= LOWEST_KELVIN) return settings;
+  const temperature = numberAt(settings, 'Temperature');
+  if (temperature === undefined || isKelvin(temperature)) return settings;
   const moved = keysLike(settings, /^(Temperature|Tint)$/).map((key): [string, string] => [
     `Incremental${key}`,
     textAt(settings, key),

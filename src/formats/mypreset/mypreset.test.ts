@@ -133,10 +133,17 @@ test('a handle outside the frame comes to its edge', async () => {
   expect(recipe).toEqual({ gradient: { y1: 0 }, spotlight: { cx: 1 } });
 });
 
-test('a LUT with an empty recipe is a whole look at full amount, even in wrapped base64', async () => {
-  const preset = await read({ lut: cubeInBase64.replace(/.{20}/g, '$&\r\n') });
+test('another app’s LUT is a whole look at full amount, even in wrapped base64', async () => {
+  const preset = await read({
+    recipe: { effects: { grain: 20 } },
+    lut: cubeInBase64.replace(/.{20}/g, '$&\r\n'),
+  });
   expect(preset.lut).toMatchObject({ bytes: cube, amount: 100 });
-  expect(groupsOf(await lookOf(preset, async () => 'stored'))).toEqual(['tone', 'color']);
+  expect(groupsOf(await lookOf(preset, async () => 'stored'))).toEqual([
+    'tone',
+    'color',
+    'effects',
+  ]);
 });
 
 test('a long file is read in pieces, and no character or byte is lost between them', async () => {

@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 import { type } from 'arktype';
 import type { PartialLook } from '../../domain/recipe/recipe';
-import { groupsOf } from '../../domain/recipe/values';
+import { groupsOf, valuesOf, withValues } from '../../domain/recipe/values';
 import { Refusal } from '../../domain/refusal';
 import { checkpoint, partOf, type Work } from '../../domain/work';
 import { lutFromCube, lutRecipe } from '../cube/cube-format';
@@ -94,8 +94,9 @@ function readEnvelope(json: unknown): { file: typeof envelope.infer; look: Parti
   const { lut: lutUse, ...sliders } = file.recipe;
   if (lutUse && !file.lut) throw invalidPreset('Its recipe uses a LUT that is not in the file');
   const look = readSharedRecipe(file.lut ? sliders : file.recipe);
-  const isBareLut = Boolean(file.lut) && !lutUse && groupsOf(look).length === 0;
-  return { file, look: isBareLut ? lutRecipe : look };
+  // Our own files name their LUT's amount, and keep just the groups that they were saved with.
+  const needsTone = Boolean(file.lut) && !lutUse && !groupsOf(look).includes('tone');
+  return { file, look: needsTone ? withValues(look, valuesOf(lutRecipe)) : look };
 }
 
 /** Quick, since it does not decode the LUT. */

@@ -12,17 +12,16 @@ import { partialLookSchema } from '../../domain/recipe/schema';
 import { pickGroups } from '../../domain/recipe/values';
 import { keysOf, recordOf } from '../../domain/records';
 import { curveThrough } from '../curve-points';
+import { isKelvin } from '../kelvin';
 import { invalidPreset } from '../refusals';
 
-const LOWEST_KELVIN = 2000;
-const HIGHEST_KELVIN = 50_000;
 /** The white of sRGB, which a processed photo is already balanced to. */
 const NEUTRAL_KELVIN = 6500;
 const MIREDS = 1_000_000;
 
 /** One step of the slider is one mired. As in a raw converter, more kelvin is warmer. */
 function temperatureOffset(value: unknown): unknown {
-  if (typeof value !== 'number' || value < LOWEST_KELVIN || value > HIGHEST_KELVIN) return value;
+  if (typeof value !== 'number' || !isKelvin(value)) return value;
   const { min, max } = basicParameters.temperature;
   return clamp(Math.round(MIREDS / NEUTRAL_KELVIN - MIREDS / value), min, max) + 0;
 }
@@ -63,7 +62,6 @@ const clampedTo = (table: Readonly<Record<string, Parameter>>): Conversion =>
   );
 
 const { x1, y1, x2, y2, exposure } = gradientParameters;
-const { cx, cy, radius } = spotlightParameters;
 
 /** What the format allows beyond our own recipes: kelvin, loose curve points and half a tint. */
 const normalize = within({
@@ -71,7 +69,7 @@ const normalize = within({
   curves: within({ luma: wholeCurve, r: wholeCurve, g: wholeCurve, b: wholeCurve }),
   grading: within({ shadows: wholeTint, highlights: wholeTint }),
   gradient: clampedTo({ x1, y1, x2, y2, exposure }),
-  spotlight: clampedTo({ cx, cy, radius }),
+  spotlight: clampedTo(spotlightParameters),
 });
 
 export const firstFaultOf = (errors: ArkErrors): string => errors.summary.split('\n')[0];
