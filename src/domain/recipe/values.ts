@@ -29,7 +29,7 @@ export const valueAt = <Path extends ValuePath>(look: Look, path: Path): LookVal
   readAt(look, path) as LookValues[Path];
 
 export const oneValue = <Path extends ValuePath>(path: Path, value: LookValues[Path]): Values =>
-  recordOf([path], () => value) as Values;
+  recordOf([path], () => value);
 
 /** The values that a look names, out of `paths`. */
 export const valuesOf = (look: PartialLook, paths: readonly ValuePath[] = valuePaths): Values =>
