@@ -91,11 +91,10 @@ export class Thumbnails {
 
   private async render({ photo, recipe }: Edit): Promise<string> {
     const { services, storage, scenes, renderer } = this.core;
-    const pixels = await scenes.use(photo, recipe, (scene) =>
-      renderInForeground(this.core, {}, (work) =>
-        renderer.renderInTiles(scene, shrinkTo(renderer.outputSize(scene), EDGE), work),
-      ),
-    );
+    const pixels = await scenes.use(photo, recipe, (scene) => {
+      const view = { size: shrinkTo(renderer.outputSize(scene), EDGE) };
+      return renderInForeground(this.core, {}, () => Promise.resolve(renderer.render(scene, view)));
+    });
     const encoding: Encoding = isSeeThrough(photo, recipe) ? { format: 'png' } : OPAQUE;
     const bytes = await encodePixels(services, pixels, encoding);
     // Given a file with no extension, iOS's image loader looks for one that ends in ".png".
