@@ -20,7 +20,7 @@ export const jobSchema = type({
   'detectSubject?': 'boolean',
   'matchTo?': path,
   'lookFrom?': { before: path, after: path },
-  'frame?': type.enumerated(...frameKinds),
+  'frame?': type.enumerated(...frameKinds, null),
   'quality?': type('number.integer').atLeast(qualityParameter.min).atMost(qualityParameter.max),
 });
 

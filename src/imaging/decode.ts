@@ -3,7 +3,7 @@ import type { Rect, Size } from '../domain/plane';
 import { imageOf } from '../engine/raster';
 import type { Original } from '../engine/scene';
 import { AlphaType, type SkiaApi } from '../engine/skia';
-import { readOrientation } from '../formats/exif/read-metadata';
+import { readOrientation, UPRIGHT } from '../formats/exif/read-metadata';
 import { unreadablePhoto } from '../formats/photo/inspect-photo';
 import { withJpegExifHidden } from '../formats/photo/jpeg';
 import { emptySrgbPng, withoutOlderSrgbTags } from '../formats/photo/png';
@@ -36,8 +36,8 @@ function srgbInfo(skia: SkiaApi, size: Size, hasAlpha: boolean): ImageInfo {
 }
 
 /** Skia must not turn a photo: it turns only some formats, and takes a second copy to do it. */
-const forSkia = (bytes: Uint8Array): Uint8Array =>
-  withJpegExifHidden(withWebpExifHidden(withoutOlderSrgbTags(bytes)));
+const withTurnHidden = (bytes: Uint8Array, orientation: number): Uint8Array =>
+  orientation === UPRIGHT ? bytes : withJpegExifHidden(withWebpExifHidden(bytes));
 
 /**
  * The one place where a photo's bytes become upright sRGB pixels, which define source coordinates.
@@ -48,7 +48,7 @@ export async function decodePhoto(
   bytes: Uint8Array,
 ): Promise<DecodedPhoto> {
   const orientation = readOrientation(bytes);
-  const image = await codecs.decode(forSkia(bytes));
+  const image = await codecs.decode(withTurnHidden(withoutOlderSrgbTags(bytes), orientation));
   if (!image) throw unreadablePhoto();
   const alphaType: AlphaType = image.getImageInfo().alphaType;
   const hasAlphaChannel = alphaType !== AlphaType.Opaque;

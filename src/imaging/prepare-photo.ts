@@ -10,7 +10,7 @@ import type { ImagingHost, ImagingServices } from './host';
 import { findTransparency } from './transparency';
 import { uprightImage } from './upright';
 
-const OPAQUE_PREVIEW: Encoding = { format: 'jpeg', quality: 95 };
+const OPAQUE_PREVIEW: Encoding = { format: 'jpeg', quality: 100 };
 const TRANSPARENT_PREVIEW: Encoding = { format: 'png' };
 
 export interface PreparedPhoto {
@@ -38,7 +38,7 @@ async function smallerCopy(
 
 /** Makes all that is stored beside a picked photo's own bytes, or refuses the photo. */
 export async function preparePhoto(
-  { services }: Pick<ImagingHost, 'services'>,
+  { services }: ImagingHost,
   bytes: Uint8Array,
   work: Work = {},
 ): Promise<PreparedPhoto> {

@@ -24,13 +24,14 @@ test('the headless render gives a line for each job, and a failure stops no othe
     { out: 'half.cube', preset: 'half.mypreset' },
     { out: 'again.png', preset: 'half.cube' },
     { out: 'square.jpg', preset: 'Silver', recipe: { crop: { aspect: '1:1' } }, frame: 'vintage' },
-    { out: 'warm.png', recipe: warmer },
+    { out: 'warm.png', recipe: warmer, frame: null },
     { out: 'learned.png', lookFrom: { before: 'in.png', after: 'warm.png' } },
     { out: 'matched.png', photo: 'warm.png', matchTo: 'in.png' },
   ];
   const bad = [
     { out: 'bad.png', preset: 'short.cube' },
     { out: 'bad.png', recipe: { basic: { exposure: 9 } } },
+    { out: 'bad.png', recipe: { mixer: [{ sat: 1 }, { hew: 1 }] } },
     { out: 'bad.png', photo: 'absent.jpg' },
     { out: 'in.png' },
   ];
@@ -51,6 +52,7 @@ test('the headless render gives a line for each job, and a failure stops no othe
   expect(lines.map((line): unknown => JSON.parse(line))).toEqual([
     { error: 'Unsupported LUT', detail: '8 rows expected, 1 found' },
     { error: 'Invalid job', detail: expect.stringContaining('recipe.basic.exposure') },
+    { error: 'Invalid job', detail: 'No such field: recipe.mixer.1.hew' },
     { error: 'File could not be read', detail: expect.stringContaining('absent.jpg') },
     { error: 'Invalid job', detail: 'out must not be the photo itself' },
     ...good.map(({ out }) => ({ out, ms: expect.any(Number) })),

@@ -15,8 +15,21 @@ const UNSTORED = 'unstored';
 
 const invalidRecipe = (detail: string): Refusal => new Refusal('Invalid job', detail);
 
+const branch = type('Record<string, unknown>');
+
+/** The paths in `given` that `known` lacks. A list's first item stands for all of them. */
+function unknownPaths(given: unknown, known: unknown, path: string): string[] {
+  if (!branch.allows(given) || !branch.allows(known)) return [];
+  return Object.entries(given).flatMap(([key, value]) => {
+    const model = known[Array.isArray(known) ? 0 : key];
+    return model === undefined ? `${path}.${key}` : unknownPaths(value, model, `${path}.${key}`);
+  });
+}
+
 /** The preset at its strength, then the job's own sliders. */
 export async function lookOfJob(job: Job, preset: ImportedPreset | null): Promise<Recipe> {
+  const unknown = unknownPaths(job.recipe, neutralRecipe, 'recipe');
+  if (unknown.length > 0) throw invalidRecipe(`No such field: ${unknown.join(', ')}`);
   const look = preset && (await lookOf(preset, () => Promise.resolve(UNSTORED)));
   const applied = look ? applyPreset(neutralRecipe, { id: UNSTORED, recipe: look }) : neutralRecipe;
   const faded = setStrength(

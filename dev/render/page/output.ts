@@ -40,7 +40,7 @@ async function photoOf(
       const mask = job.detectSubject ? await maskOf(source) : null;
       return use({ ...look, source, recipe, mask }).finally(() => mask?.dispose());
     });
-  const options = { ...defaultExportOptions, ...job, format };
+  const options = { ...defaultExportOptions, ...job, frame: job.frame ?? 'none', format };
   return exportPhoto(host, { metadata: readMetadata(bytes), withScene }, options, {});
 }
 

@@ -4,4 +4,6 @@ import type { SkiaApi } from '../../../src/engine/skia';
 
 declare function CanvasKitInit(): Promise<CanvasKit>;
 
-export const skia = JsiSkApi(await CanvasKitInit()) as unknown as SkiaApi;
+globalThis.CanvasKit = await CanvasKitInit();
+
+export const skia = JsiSkApi(globalThis.CanvasKit) as unknown as SkiaApi;

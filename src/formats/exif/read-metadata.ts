@@ -8,7 +8,7 @@ import { keptTags, type Metadata, type Tag } from './kept-tags';
 const text = type('0 < string <= 256');
 const integers = type('0 < number.integer[] <= 8');
 
-const UPRIGHT = 1;
+export const UPRIGHT = 1;
 
 type FoundTags = Readonly<Partial<Record<string, { readonly value?: unknown }>>>;
 
