@@ -6,7 +6,6 @@ import { mapColors, type ColorLook } from './color-list';
 import type { Pass } from './layer';
 import { Painter, type RenderLimits } from './painter';
 import { outputSizeOf, planOf, type Layout, type Plan } from './plan';
-import { blankPixels, pastePixels } from './raster';
 import { allOf, visitTiles } from './regions';
 import type { Scene } from './scene';
 import { AlphaType, BlendMode, type SkiaApi } from './skia';
@@ -60,12 +59,6 @@ export class Renderer {
 
   render(scene: Scene, { size, region = allOf(size) }: View): Pixels {
     return this.pixelsOf(planOf(scene, size), region);
-  }
-
-  async renderInTiles(scene: Scene, size: Size, work: Work): Promise<Pixels> {
-    const pixels = blankPixels(size);
-    await this.eachTile(scene, size, work, (tile, at) => pastePixels(pixels, tile, at));
-    return pixels;
   }
 
   /** For exports: lets touches through between tiles, and can be cancelled. */

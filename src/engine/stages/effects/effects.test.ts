@@ -11,7 +11,8 @@ import {
   spreadOf,
 } from '../../../../test/support/rendering';
 import type { Pixels } from '../../../domain/pixels';
-import { neutralRecipe, type Values } from '../../../domain/recipe/recipe';
+import { neutralRecipe, type Curve, type Values } from '../../../domain/recipe/recipe';
+import { valuesOf } from '../../../domain/recipe/values';
 
 const flat = (level: number) => painted(60, 40, () => level);
 const rowOf = (pixels: Pixels, y = 0) =>
@@ -43,10 +44,10 @@ describe.each([
   });
 
   test('works on the tones that the curves leave', () => {
-    expect(spreadOf(edited(texture, { [path]: 100, 'curves.luma': line(1, 0) }))).toBeGreaterThan(
-      2 * spreadOf(texture),
-    );
-    expect(spreadOf(edited(texture, { [path]: 100, 'curves.luma': line(0.4, 0.4) }))).toBe(0);
+    const spreadUnder = (luma: Curve) =>
+      spreadOf(edited(texture, { [path]: 100, ...valuesOf({ curves: { luma } }) }));
+    expect(spreadUnder(line(1, 0))).toBeGreaterThan(2 * spreadOf(texture));
+    expect(spreadUnder(line(0.4, 0.4))).toBe(0);
   });
 });
 
