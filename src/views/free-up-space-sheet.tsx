@@ -9,14 +9,15 @@ import { Text } from '../ui/text';
 
 interface Props {
   readonly use: StorageUse;
-  readonly onRemove: (copies: FileSet) => unknown;
+  /** Given the copies to remove besides the spare ones. */
+  readonly onFree: (unchecked: FileSet) => unknown;
   readonly onClose: () => void;
 }
 
 const photosIn = (copies: FileSet): string =>
   countOf(new Set(copies.map(({ name }) => name)).size, 'photo');
 
-export function FreeUpSpaceSheet({ use, onRemove, onClose }: Props): ReactElement {
+export function FreeUpSpaceSheet({ use, onFree, onClose }: Props): ReactElement {
   const { spareCopies, soleCopies } = use;
   const allCopies = [...spareCopies, ...soleCopies];
   const buttons = (
@@ -25,13 +26,13 @@ export function FreeUpSpaceSheet({ use, onRemove, onClose }: Props): ReactElemen
         <Button
           kind="primary"
           label={`Free up ${formatFileSize(bytesOf(spareCopies))}`}
-          onPress={() => onRemove(spareCopies)}
+          onPress={() => onFree([])}
         />
       )}
       {soleCopies.length > 0 && (
         <Button
           label={`Remove all copies (${formatFileSize(bytesOf(allCopies))})`}
-          onPress={() => onRemove(allCopies)}
+          onPress={() => onFree(soleCopies)}
         />
       )}
     </>
@@ -41,14 +42,13 @@ export function FreeUpSpaceSheet({ use, onRemove, onClose }: Props): ReactElemen
       {spareCopies.length > 0 && (
         <Text tone="muted">
           This removes the app’s copy of {photosIn(spareCopies)}. Your edits stay, and each gets its
-          photo from your library when you open it. A photo that you have retouched there since must
-          be reverted first.
+          photo from your library when you open it.
         </Text>
       )}
       {soleCopies.length > 0 && (
         <Banner
           message={`${photosIn(soleCopies)} can’t be fetched again`}
-          detail="If you remove all copies, you will need to pick these again with Find photos. Check first that they are still in your library."
+          detail="If you remove all copies, you will need to pick these again with Find photos. Check first that they are still in your library, unchanged."
         />
       )}
     </ModalSheet>

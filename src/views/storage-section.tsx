@@ -9,21 +9,26 @@ import {
   bytesOf,
   freeUpSpace,
   measureStorage,
+  removeCopies,
   type FileSet,
   type StorageUse,
 } from '../state/library/storage-use';
 import { ListRow } from '../ui/list-row';
+import { Progress } from '../ui/progress';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { FreeUpSpaceSheet } from './free-up-space-sheet';
 import { PickProgress } from './pick-progress';
 import { findPhotos } from './picking';
 
+const SOME_KEPT = 'Photos that your library could not give back unchanged keep their copies.';
+
 export const StorageSection = observer(function StorageSection(): ReactElement {
   const app = useApp();
   const { library, notices } = app;
   const [use, setUse] = useState<StorageUse | null>(null);
   const [isAsking, setAsking] = useState(false);
+  const [freeing, setFreeing] = useState<{ fraction: number; onCancel: () => void } | null>(null);
 
   const measure = useCallback((): void => {
     measureStorage(app, app.library.all).then(setUse, (error: unknown) =>
@@ -32,12 +37,22 @@ export const StorageSection = observer(function StorageSection(): ReactElement {
   }, [app]);
   useEffect(measure, [measure]);
 
-  const remove = async (files: FileSet): Promise<void> => {
+  const free = async (spare: FileSet, unchecked: FileSet): Promise<void> => {
     setAsking(false);
-    await freeUpSpace(app, files).then(
-      () => notices.show({ message: `Freed ${formatFileSize(bytesOf(files))}` }),
-      (error: unknown) => notices.fail(error, 'Couldn’t free up space'),
-    );
+    const stop = new AbortController();
+    const onProgress = (fraction: number): void =>
+      setFreeing({ fraction, onCancel: () => stop.abort() });
+    try {
+      const freed = await freeUpSpace(app, library.all, { signal: stop.signal, onProgress });
+      const total = freed + (await removeCopies(app, unchecked));
+      notices.show({
+        message: `Freed ${formatFileSize(total)}`,
+        detail: freed < bytesOf(spare) ? SOME_KEPT : undefined,
+      });
+    } catch (error) {
+      notices.fail(error, 'Couldn’t free up space');
+    }
+    setFreeing(null);
     measure();
   };
 
@@ -56,12 +71,16 @@ export const StorageSection = observer(function StorageSection(): ReactElement {
             use && <Text tone="muted">{formatFileSize(copyBytes + bytesOf(use.others))}</Text>
           }
         />
-        <ListRow
-          icon={Eraser}
-          label="Free up space"
-          disabled={copyBytes === 0 || library.picker.progress !== null}
-          onPress={() => setAsking(true)}
-        />
+        {freeing ? (
+          <Progress label="Freeing up space" {...freeing} />
+        ) : (
+          <ListRow
+            icon={Eraser}
+            label="Free up space"
+            disabled={copyBytes === 0 || library.picker.progress !== null}
+            onPress={() => setAsking(true)}
+          />
+        )}
         {library.picker.progress ? (
           <PickProgress />
         ) : (
@@ -74,7 +93,11 @@ export const StorageSection = observer(function StorageSection(): ReactElement {
         )}
       </Section>
       {isAsking && use && (
-        <FreeUpSpaceSheet use={use} onRemove={remove} onClose={() => setAsking(false)} />
+        <FreeUpSpaceSheet
+          use={use}
+          onFree={(unchecked) => free(use.spareCopies, unchecked)}
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -65,11 +65,19 @@ describe('a lost copy', () => {
       new Set([library.summary(sole)?.photo.hash]),
     );
 
-    await freeUpSpace(phone, use.spareCopies);
+    expect(await freeUpSpace(phone, library.all, {})).toBe(bytesOf(use.spareCopies));
     expect(await measureStorage(phone, library.all)).toEqual({ ...use, spareCopies: [] });
     expect((await library.open(id)).recipe).toEqual(exposed(1));
     const { spareCopies } = await measureStorage(phone, library.all);
     expect(bytesOf(spareCopies)).toBe(2 * (await plainPhoto(1)).length);
+  });
+
+  test('Free up space keeps the copy of a photo that has been retouched in the library', async () => {
+    const phone = await phoneWithEdit();
+    const [assetId] = phone.photoLibrary.originals.keys();
+    phone.photoLibrary.willPick('retouched.png', await plainPhoto(7), assetId);
+    expect(await freeUpSpace(phone, phone.library.all, {})).toBe(0);
+    await expect(phone.library.open(phone.id)).resolves.toBeDefined();
   });
 
   test('is not replaced by a photo that has changed in the library, nor by a failed fetch', async () => {

@@ -1,4 +1,5 @@
 import type { EditSummary } from '../../domain/edit';
+import { checkpoint, type Work } from '../../domain/work';
 import type { FileKind, StoredFile } from '../../storage/file-store';
 import type { Core } from '../core';
 
@@ -8,7 +9,7 @@ const COPY_KINDS: readonly FileKind[] = ['photo', 'preview', 'converted'];
 export type FileSet = readonly StoredFile[];
 
 export interface StorageUse {
-  /** Copies that the library can give again. */
+  /** Copies of photos that are still in the library. */
   readonly spareCopies: FileSet;
   /** Copies that only "Find photos" would bring back. */
   readonly soleCopies: FileSet;
@@ -43,6 +44,37 @@ export async function measureStorage(
   };
 }
 
-export async function freeUpSpace({ storage }: Core, copies: FileSet): Promise<void> {
+/** Gives the bytes freed. */
+export async function removeCopies({ storage }: Core, copies: FileSet): Promise<number> {
   for (const { kind, name } of copies) await storage.files.remove(kind, name);
+  return bytesOf(copies);
+}
+
+/** A photo that was retouched in the library has other bytes, and would strand its edits. */
+async function comesBackTheSame({ services, storage }: Core, edit: EditSummary): Promise<boolean> {
+  const fetched = edit.assetId === null ? null : await services.photoLibrary.fetch(edit.assetId);
+  if (!fetched) return false;
+  const hash = await services.identity.hash(await fetched.read());
+  // Left in the cache, the fetched file would take the room that is being freed.
+  await storage.files.adopt('outbox', hash, fetched);
+  await storage.files.remove('outbox', hash);
+  return hash === edit.photo.hash;
+}
+
+/** Removes a copy only once the library has given the same bytes. Gives the bytes freed. */
+export async function freeUpSpace(
+  core: Core,
+  edits: readonly EditSummary[],
+  work: Work,
+): Promise<number> {
+  let { spareCopies } = await measureStorage(core, edits);
+  let freed = 0;
+  for (const [index, edit] of edits.entries()) {
+    await checkpoint(work, index / edits.length);
+    const own = spareCopies.filter(({ name }) => name === edit.photo.hash);
+    if (own.length === 0 || !(await comesBackTheSame(core, edit))) continue;
+    freed += await removeCopies(core, own);
+    spareCopies = spareCopies.filter((copy) => !own.includes(copy));
+  }
+  return freed;
 }
