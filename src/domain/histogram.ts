@@ -2,10 +2,10 @@ import type { Pixels } from './pixels';
 import { curveChannels } from './recipe/parameters';
 import type { CurveChannel } from './recipe/recipe';
 import { recordOf } from './records';
+import { luminanceOf } from './srgb';
 
 export const HISTOGRAM_BINS = 64;
 const LEVELS_PER_BIN = 256 / HISTOGRAM_BINS;
-const [LUMA_RED, LUMA_GREEN, LUMA_BLUE] = [0.2126, 0.7152, 0.0722];
 
 /** For each channel, the height of every bin from black to white, in 0…1. */
 export type Histogram = Readonly<Record<CurveChannel, readonly number[]>>;
@@ -16,7 +16,7 @@ export function histogramOf({ data }: Pixels): Histogram {
   const { luma, r, g, b } = counts;
   for (let at = 0; at < data.length; at += 4) {
     if (data[at + 3] === 0) continue;
-    const level = LUMA_RED * data[at] + LUMA_GREEN * data[at + 1] + LUMA_BLUE * data[at + 2];
+    const level = luminanceOf([data[at], data[at + 1], data[at + 2]]);
     luma[Math.floor(Math.round(level) / LEVELS_PER_BIN)]++;
     r[Math.floor(data[at] / LEVELS_PER_BIN)]++;
     g[Math.floor(data[at + 1] / LEVELS_PER_BIN)]++;
