@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Point } from '../domain/plane';
 import { adjustableProps } from './adjustable';
-import { onPhoto, radius, TOUCH_TARGET } from './theme';
+import { onPhoto, palettes, radius, TOUCH_TARGET } from './theme';
 
 /** A touch this near a handle, in points, takes hold of it. */
 export const HANDLE_REACH = 28;
@@ -24,11 +24,20 @@ interface Props {
   /** One step along x or y, from an arrow key or a screen reader. */
   readonly onNudge: (direction: Point) => void;
   readonly onFocus?: () => void;
+  readonly isChosen?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** Shows a point that can be moved. Whatever it lies on follows the finger. */
-export function Handle({ label, at, value, onNudge, onFocus, style }: Props): ReactElement {
+export function Handle({
+  label,
+  at,
+  value,
+  onNudge,
+  onFocus,
+  isChosen,
+  style,
+}: Props): ReactElement {
   const [x, y] = [Math.round(value.x * 100), Math.round(value.y * 100)];
   const onStep = (steps: number, key: string | null): void => {
     const step = Math.sign(steps);
@@ -42,7 +51,7 @@ export function Handle({ label, at, value, onNudge, onFocus, style }: Props): Re
       onFocus={onFocus}
       style={[styles.target, { left: at.x, top: at.y }]}
     >
-      <View style={[styles.knob, style]} />
+      <View style={[styles.knob, style, isChosen && styles.chosen]} />
     </View>
   );
 }
@@ -65,5 +74,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: onPhoto.edge,
     backgroundColor: onPhoto.line,
+  },
+  chosen: {
+    width: 24,
+    height: 24,
+    opacity: 1,
+    borderWidth: 3,
+    borderColor: onPhoto.line,
+    backgroundColor: palettes.dark.accentFill,
   },
 });

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { dragFrame, gripPoint, type Grip } from '../../../../domain/crop/dragging';
+import { dragFrame, gripPoint } from '../../../../domain/crop/dragging';
 import { frameOf } from '../../../../domain/crop/geometry';
 import { cornersOf, pictureOutline } from '../../../../domain/crop/picture';
 import { wholePicture } from '../../../../domain/crop/whole-picture';
@@ -14,12 +14,10 @@ import { pathThrough } from '../../../../ui/svg-path';
 import { onPhoto } from '../../../../ui/theme';
 import { useColors } from '../../../../ui/theme-context';
 import { GuideLines } from '../../guide-lines';
-import { usePhotoTouch, type Drag } from '../../photo-touch';
 import type { OverlayProps } from '../../tool';
+import { NUDGE, useHandles, type PhotoHandle } from '../../use-handles';
 import { gripAt, grips } from './grips';
 
-/** Points that one press of an arrow key moves a grip. */
-const NUDGE = 4;
 const PAST_THE_PHOTO = { x: 2, y: 2 };
 
 const thirds = [1 / 3, 2 / 3].flatMap((at) => [
@@ -65,35 +63,34 @@ export const CropOverlay = observer(function CropOverlay({
   const [topLeft, , bottomRight] = cornersOf(frameOf(crop, source)).map(onScreen);
   const frame = { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y };
 
-  const pull = (grip: Grip, from: Point, to: Point): void => {
-    const offset = offsetBetween(mapPoint(toEasel, from), mapPoint(toEasel, to));
-    editor.change((recipe) => ({ ...recipe, crop: dragFrame(crop, grip, offset, source) }));
-  };
-  usePhotoTouch({
-    drag(start): Drag | null {
-      const grip = gripAt(frame, start);
-      if (!grip) return null;
-      editor.beginGesture();
-      return { move: (finger) => pull(grip, start, finger), end: () => editor.endGesture() };
-    },
+  const handles = grips.map((grip) => {
+    const at = gripPoint(frame, grip);
+    const moveTo = (to: Point): void => {
+      const offset = offsetBetween(mapPoint(toEasel, at), mapPoint(toEasel, to));
+      editor.change((recipe) => ({ ...recipe, crop: dragFrame(crop, grip, offset, source) }));
+    };
+    return { ...grip, at, moveTo };
   });
+  const grabbedAt = (start: Point): PhotoHandle | undefined => {
+    const grip = gripAt(frame, start);
+    return handles.find(({ x, y }) => x === grip?.x && y === grip.y);
+  };
+  const chosen = useHandles({ editor, handles, grabbedAt });
 
   return (
     <>
       <Matte photo={photo} outline={pictureOutline(crop, source).map(onScreen)} frame={frame} />
-      {grips.map((grip) => {
-        const at = gripPoint(frame, grip);
-        return (
-          <Handle
-            key={grip.label}
-            label={grip.label}
-            at={at}
-            value={mapPoint(toEasel, at)}
-            onNudge={(direction) => pull(grip, at, shifted(at, direction, NUDGE))}
-            style={knobs[grip.knob]}
-          />
-        );
-      })}
+      {handles.map(({ label, at, knob, moveTo }) => (
+        <Handle
+          key={label}
+          label={label}
+          at={at}
+          value={mapPoint(toEasel, at)}
+          isChosen={label === chosen}
+          onNudge={(direction) => moveTo(shifted(at, direction, NUDGE))}
+          style={knobs[knob]}
+        />
+      ))}
     </>
   );
 });

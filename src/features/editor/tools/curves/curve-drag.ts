@@ -7,6 +7,7 @@ import {
   type Point,
   type Size,
 } from '../../../../domain/plane';
+import type { Curve } from '../../../../domain/recipe/recipe';
 import { oneValue } from '../../../../domain/recipe/values';
 import type { EditorStore } from '../../../../state/editing/editor-store';
 import type { Drag } from '../../../../ui/drag-area';
@@ -16,6 +17,7 @@ import { curveChoiceOf } from './curve-choice';
 export const GRAPH_INSET = 12;
 /** Small enough that a tap between two of sixteen points still adds one. */
 const POINT_REACH = 16;
+const END_REACH = 10;
 /** A point dragged this far off the graph is deleted. */
 const DROP_DISTANCE = 24;
 
@@ -31,19 +33,23 @@ export const curveToView = ({ width, height }: Size): Matrix =>
 const isOffGraph = ({ x, y }: Point, { width, height }: Size): boolean =>
   Math.max(-x, -y, x - width, y - height) + GRAPH_INSET > DROP_DISTANCE;
 
-/** Takes hold of the point under the finger, or adds one there. */
+/** The point under the finger, an end point that comes up or down to it, or else a new one. */
+function takeHold(curve: Curve, toView: Matrix, finger: Point): ReturnType<typeof addPoint> {
+  const shown = curve.map((point) => mapPoint(toView, point));
+  const touched = nearestWithin(shown, finger, POINT_REACH);
+  if (touched !== null) return { curve, index: touched };
+  const spot = mapPoint(invert(toView), finger);
+  const end = [0, curve.length - 1].find((at) => Math.abs(shown[at].x - finger.x) <= END_REACH);
+  if (end === undefined) return addPoint(curve, spot);
+  return { curve: movePoint(curve, end, { ...curve[end], y: spot.y }), index: end };
+}
+
 export function dragCurve(editor: EditorStore, size: Size, start: Point): Drag | null {
   const choice = curveChoiceOf(editor);
   const toView = curveToView(size);
   const toCurve = (point: Point): Point => mapPoint(invert(toView), point);
   const before = editor.recipe.curves[choice.channel];
-  const touched = nearestWithin(
-    before.map((point) => mapPoint(toView, point)),
-    start,
-    POINT_REACH,
-  );
-  const held =
-    touched === null ? addPoint(before, toCurve(start)) : { curve: before, index: touched };
+  const held = takeHold(before, toView, start);
   if (!held) return null;
 
   const { curve, index } = held;
