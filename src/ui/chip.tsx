@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Dot } from './dot';
 import { Icon } from './icon';
+import { RevealingRow } from './revealing-row';
 import { selectionProps } from './selection';
 import { Text } from './text';
 import { radius, space } from './theme';
@@ -44,25 +45,32 @@ export function Chip({
         <Text variant="caption" tone={tone} numberOfLines={1} style={styles.label}>
           {shortLabel ?? label}
         </Text>
-        {changed && <Dot />}
+        {changed && <Dot style={styles.badge} />}
       </View>
     </Touchable>
   );
 }
 
+export interface ChipRowProps extends PropsWithChildren {
+  /** The place of the chip to keep in sight. */
+  readonly revealed?: number;
+  /** Breaks into lines in place of scrolling. */
+  readonly wraps?: boolean;
+}
+
 /** A line of chips that scrolls sideways. */
-export function ChipRow({ children }: PropsWithChildren): ReactElement {
+export function ChipRow({ revealed, wraps, children }: ChipRowProps): ReactElement {
   const styles = useStyles();
+  if (wraps) return <View style={[styles.chips, styles.wrapped]}>{children}</View>;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+    <RevealingRow
+      revealed={revealed}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
       {children}
-    </ScrollView>
+    </RevealingRow>
   );
 }
 
@@ -81,6 +89,17 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.text },
   label: { flexShrink: 1, fontWeight: '500' },
+  // On the corner, so that a chip keeps its width when a change is made.
+  badge: {
+    position: 'absolute',
+    top: -1,
+    right: 0,
+    width: 10,
+    height: 10,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
   row: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: space.lg, alignItems: 'center' },
+  chips: { columnGap: 6, paddingHorizontal: space.lg, alignItems: 'center' },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', paddingRight: 0 },
 }));

@@ -4,11 +4,11 @@ import { useSize } from './use-size';
 
 interface Props extends Omit<ScrollViewProps, 'onLayout'> {
   /** The place of the child to keep in sight. */
-  readonly revealed: number;
+  readonly revealed?: number;
 }
 
 /** A row that scrolls sideways, and brings one of its children to the middle. */
-export function RevealingRow({ revealed, children, ...scrollView }: Props): ReactElement {
+export function RevealingRow({ revealed = -1, children, ...scrollView }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const [{ width }, onLayout] = useSize();
   const [middles, setMiddles] = useState<Readonly<Record<number, number | undefined>>>({});
@@ -26,16 +26,20 @@ export function RevealingRow({ revealed, children, ...scrollView }: Props): Reac
       onLayout={onLayout}
       {...scrollView}
     >
-      {Children.map(children, (child, index) => (
-        <View
-          onLayout={({ nativeEvent: { layout } }) =>
-            setMiddles((known) => ({ ...known, [index]: layout.x + layout.width / 2 }))
-          }
-          style={styles.cell}
-        >
-          {child}
-        </View>
-      ))}
+      {Children.map(
+        children,
+        (child, index) =>
+          child && (
+            <View
+              onLayout={({ nativeEvent: { layout } }) =>
+                setMiddles((known) => ({ ...known, [index]: layout.x + layout.width / 2 }))
+              }
+              style={styles.cell}
+            >
+              {child}
+            </View>
+          ),
+      )}
     </ScrollView>
   );
 }

@@ -47,7 +47,8 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.raised },
-  target: { flex: 1, padding: space.xs, borderRadius: radius.pill },
+  // A longer name gets a wider segment, so that it breaks only when the whole row is full.
+  target: { flexGrow: 1, flexShrink: 1, padding: space.xs, borderRadius: radius.pill },
   segment: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.pill },
   checked: { backgroundColor: colors.text },
 }));

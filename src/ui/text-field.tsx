@@ -56,6 +56,7 @@ const useStyles = themedStyles((colors) => ({
     fontSize: typeScale.body.fontSize,
     color: colors.text,
     backgroundColor: colors.raised,
+    outlineColor: colors.accent,
   },
   afterIcon: { paddingLeft: TOUCH_TARGET },
   icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },

@@ -1,7 +1,8 @@
 import { action, observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Chip, ChipRow } from '../../ui/chip';
+import { Chip } from '../../ui/chip';
+import { PanelRow } from './panel-row';
 import { perEditor, type OverlayProps, type PanelProps, type Tool } from './tool';
 
 export type Page = Pick<Tool, 'name' | 'Panel' | 'Overlay' | 'preview' | 'hasChanges'> & {
@@ -17,7 +18,7 @@ export function pages(
   function Header({ editor }: PanelProps): ReactElement {
     const open = openPageOf(editor);
     return (
-      <ChipRow>
+      <PanelRow revealed={all.indexOf(open.get())}>
         {all.map((page) => (
           <Chip
             key={page.name}
@@ -28,7 +29,7 @@ export function pages(
             onPress={action(() => open.set(page))}
           />
         ))}
-      </ChipRow>
+      </PanelRow>
     );
   }
 

@@ -8,11 +8,9 @@ import { Text } from '../../ui/text';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { themedStyles } from '../../ui/theme-context';
 import { Touchable } from '../../ui/touchable';
+import { MOST_GROWTH, useTextGrowth } from '../../ui/use-text-growth';
 import { TAB_RAIL_WIDTH, TABS_HEIGHT } from './layout';
 import type { PanelProps, Tool } from './tool';
-
-/** Like the platforms' own tab bars, this one lets its labels grow only a little. */
-const LARGEST_LABEL = 1.4;
 
 /** Points. The first is what the tabs need on average when they all fit. */
 const TAB_WIDTH = { snug: 46, scrolling: 56 };
@@ -38,7 +36,8 @@ export const ToolTabs = observer(function ToolTabs({
   upright,
 }: Props): ReactElement {
   const styles = useStyles();
-  const minWidth = tabWidth(useWindowDimensions().width, tools.length);
+  const growth = useTextGrowth();
+  const minWidth = tabWidth(useWindowDimensions().width / growth, tools.length) * growth;
   const tabs = tools.map((tool) => {
     const tone = tool === open ? 'accent' : 'muted';
     const hasChanges = tool.hasChanges(editor.settled);
@@ -56,12 +55,7 @@ export const ToolTabs = observer(function ToolTabs({
           <Icon icon={tool.icon} tone={tone} />
           {hasChanges && <Dot style={styles.dot} />}
         </View>
-        <Text
-          variant="label"
-          tone={tone}
-          maxFontSizeMultiplier={LARGEST_LABEL}
-          style={styles.label}
-        >
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={MOST_GROWTH} style={styles.label}>
           {tool.name}
         </Text>
       </Touchable>

@@ -10,21 +10,26 @@ import { SceneView } from '../../views/scene-view';
 
 /** Points that the rest of the sheet needs. The picture takes what is left, within its bounds. */
 const ROOM_FOR_CONTROLS = 530;
-const HEIGHT = { least: 140, most: 360 };
+const HEIGHT = { leastShare: 0.25, most: 360 };
 
 function captionOf({ form, run }: Export): string {
   const first = form.edits.at(0);
   if (form.sceneProblem) return form.sceneProblem.message;
-  if (run.ids.length > 1) return `First of ${countOf(run.ids.length, 'photo')}`;
   if (!first) return '';
   const { width, height } = form.sizeOf(first);
-  return `${width} × ${height} px`;
+  const size = `${width} × ${height} px`;
+  return run.ids.length > 1 ? `First of ${countOf(run.ids.length, 'photo')} · ${size}` : size;
 }
 
 export const ExportPreview = observer(function ExportPreview(props: Export): ReactElement {
   const styles = useStyles();
+  const room = useWindowDimensions().height;
+  const height = Math.min(
+    HEIGHT.most,
+    Math.max(room * HEIGHT.leastShare, room - ROOM_FOR_CONTROLS),
+  );
   return (
-    <View style={[styles.easel, { height: useWindowDimensions().height - ROOM_FOR_CONTROLS }]}>
+    <View style={[styles.easel, { height }]}>
       <SceneView scene={props.form.scene} label="Export preview" style={styles.picture} />
       <Text variant="caption" tone="muted" centered>
         {captionOf(props)}
@@ -35,8 +40,6 @@ export const ExportPreview = observer(function ExportPreview(props: Export): Rea
 
 const useStyles = themedStyles((colors) => ({
   easel: {
-    minHeight: HEIGHT.least,
-    maxHeight: HEIGHT.most,
     gap: space.sm,
     padding: space.md,
     paddingBottom: space.sm,

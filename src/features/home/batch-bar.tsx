@@ -8,7 +8,7 @@ import SunMedium from 'lucide-react-native/icons/sun-medium';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pasteAction } from '../../domain/batch-actions';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';
@@ -20,6 +20,9 @@ import { BatchCropMenu } from './batch-crop-menu';
 import { BatchPresetSheet } from './batch-preset-sheet';
 import { useEditActions } from './use-edit-actions';
 
+/** The window's width, in points at the standard text size. With less, the bar has two rows. */
+const ROOM_FOR_ONE_ROW = 300;
+
 interface BarButtonProps {
   readonly label: string;
   /** The accessible name, where the label is a shorter form of it. */
@@ -30,12 +33,13 @@ interface BarButtonProps {
 }
 
 function BarButton({ label, name = label, icon, onPress, disabled }: BarButtonProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={name}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, width / fontScale < ROOM_FOR_ONE_ROW && styles.third]}
     >
       <Icon icon={icon} />
       <Text variant="caption">{label}</Text>
@@ -90,4 +94,5 @@ export const BatchBar = observer(function BatchBar({ selection }: Props): ReactE
 const styles = StyleSheet.create({
   bar: { minHeight: 50, flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  third: { flexBasis: '30%' },
 });

@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { radius, space, typeScale } from '../../ui/theme';
 import { themedStyles } from '../../ui/theme-context';
 import { Touchable } from '../../ui/touchable';
+import { useTextGrowth } from '../../ui/use-text-growth';
 import { RecipeThumbnail } from '../../views/preset-thumbnail';
 
 const PICTURE = { width: 76, height: 76 };
@@ -36,6 +37,7 @@ export const PresetChooser = observer(function PresetChooser({
   const styles = useStyles();
   const { shelves } = useApp().editing;
   const { open } = shelves;
+  const picture = { ...PICTURE, width: Math.round(PICTURE.width * useTextGrowth()) };
   const nameHeight = typeScale.caption.lineHeight * useWindowDimensions().fontScale;
 
   const renderTile = ({ item: preset }: { item: Preset }): ReactElement => {
@@ -45,15 +47,15 @@ export const PresetChooser = observer(function PresetChooser({
         aria-label={preset.name}
         {...selectionProps(isChosen)}
         onPress={() => onChoose(preset)}
-        style={styles.tile}
+        style={[styles.tile, { width: picture.width }]}
       >
         <RecipeThumbnail
           key={preset.id}
           photo={sample.photo}
           recipe={applyPreset(sample.recipe, preset)}
-          size={PICTURE}
+          size={picture}
         />
-        {isChosen && <View style={styles.ring} />}
+        {isChosen && <View style={[styles.ring, picture]} />}
         <Text variant="caption" tone={isChosen ? 'accent' : 'text'} centered numberOfLines={1}>
           {preset.name}
         </Text>
@@ -98,9 +100,8 @@ const useStyles = themedStyles((colors) => ({
   edgeToEdge: { gap: space.xs, marginHorizontal: -space.lg },
   shelf: { justifyContent: 'center' },
   ends: { paddingHorizontal: space.lg - space.xs },
-  tile: { width: PICTURE.width, gap: space.xs, marginHorizontal: space.xs },
+  tile: { gap: space.xs, marginHorizontal: space.xs },
   ring: {
-    ...PICTURE,
     position: 'absolute',
     borderWidth: 2,
     borderRadius: radius.photo,

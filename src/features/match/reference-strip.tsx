@@ -79,6 +79,7 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    columnGap: space.lg,
     paddingHorizontal: space.lg,
   },
   candidates: { height: PICTURE.height + 4 * RING },

@@ -1,12 +1,11 @@
-import ChartArea from 'lucide-react-native/icons/chart-area';
 import Pipette from 'lucide-react-native/icons/pipette';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { meterLight } from '../../../../state/editing/metering';
-import { Chip, ChipRow } from '../../../../ui/chip';
-import { IconButton } from '../../../../ui/icon-button';
+import { Chip } from '../../../../ui/chip';
+import { PanelRow } from '../../panel-row';
 import type { PanelProps } from '../../tool';
 import { eyedropperOf, histogramSetting } from './switches';
 
@@ -19,20 +18,15 @@ export const AdjustHeader = observer(function AdjustHeader({ editor }: PanelProp
       .set(histogramSetting, !showsHistogram)
       .catch((error: unknown) => notices.fail(error, 'Couldn’t switch the histogram'));
   return (
-    <ChipRow>
+    <PanelRow>
       <Chip label="Auto" icon={WandSparkles} onPress={() => editor.setMetered(meterLight)} />
-      <IconButton
+      <Chip
         label="White balance"
         icon={Pipette}
         selected={eyedropper.get()}
         onPress={() => runInAction(() => eyedropper.set(!eyedropper.get()))}
       />
-      <IconButton
-        label="Histogram"
-        icon={ChartArea}
-        selected={showsHistogram}
-        onPress={switchHistogram}
-      />
-    </ChipRow>
+      <Chip label="Histogram" selected={showsHistogram} onPress={switchHistogram} />
+    </PanelRow>
   );
 });

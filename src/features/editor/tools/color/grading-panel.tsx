@@ -1,7 +1,7 @@
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { oneValue } from '../../../../domain/recipe/values';
 import { ColorWheel } from '../../../../ui/color-wheel';
 import { space } from '../../../../ui/theme';
@@ -28,17 +28,18 @@ const TintWheel = observer(function TintWheel({ editor, tones, label }: WheelPro
 
 export function GradingPanel({ editor }: PanelProps): ReactElement {
   return (
-    <View style={styles.panel}>
+    <ScrollView contentContainerStyle={styles.panel}>
       <View style={styles.wheels}>
         <TintWheel editor={editor} tones="shadows" label="Shadows" />
         <TintWheel editor={editor} tones="highlights" label="Highlights" />
       </View>
       <RecipeSlider editor={editor} path="grading.balance" />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, paddingHorizontal: space.lg },
-  wheels: { flex: 1, maxHeight: 200, flexDirection: 'row', gap: space.lg },
+  panel: { flexGrow: 1, paddingHorizontal: space.lg },
+  // A low panel scrolls before its wheels get too small for a thumb to aim in.
+  wheels: { flex: 1, minHeight: 112, maxHeight: 184, flexDirection: 'row', gap: space.lg },
 });

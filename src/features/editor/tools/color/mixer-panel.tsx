@@ -1,12 +1,12 @@
 import { action, observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { bandParameters, hueBands } from '../../../../domain/recipe/parameters';
 import { keysOf } from '../../../../domain/records';
 import { Dot } from '../../../../ui/dot';
 import { selectionProps } from '../../../../ui/selection';
-import { radius, space } from '../../../../ui/theme';
+import { radius } from '../../../../ui/theme';
 import { themedStyles } from '../../../../ui/theme-context';
 import { Touchable } from '../../../../ui/touchable';
 import { RecipeSlider } from '../../recipe-slider';
@@ -33,12 +33,7 @@ export const MixerPanel = observer(function MixerPanel({ editor }: PanelProps): 
   const band = chosen.get();
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.row}
-        contentContainerStyle={styles.swatches}
-      >
+      <View style={styles.swatches}>
         {hueBands.map(({ name, hue }, index) => (
           <Touchable
             key={name}
@@ -53,7 +48,7 @@ export const MixerPanel = observer(function MixerPanel({ editor }: PanelProps): 
             {Object.values(editor.settled.mixer[index]).some(Boolean) && <Dot style={styles.dot} />}
           </Touchable>
         ))}
-      </ScrollView>
+      </View>
       <SliderList>
         {keysOf(bandParameters).map((name) => (
           <RecipeSlider
@@ -69,11 +64,17 @@ export const MixerPanel = observer(function MixerPanel({ editor }: PanelProps): 
 });
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexGrow: 0, flexShrink: 0 },
-  swatches: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: space.xs },
-  target: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  swatches: { flexDirection: 'row' },
+  // On the narrowest phone each is 40 pt wide: at 44 the last band would be out of sight.
+  target: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   ring: { padding: 3, borderRadius: radius.pill, borderWidth: 2, borderColor: 'transparent' },
   chosen: { borderColor: colors.text },
   swatch: { width: 22, height: 22, borderRadius: radius.pill },
-  dot: { position: 'absolute', top: space.xs, right: space.xs },
+  dot: { position: 'absolute', bottom: -1 },
 }));

@@ -5,6 +5,7 @@ import { clamp } from '../../../../domain/numbers';
 import type { Size } from '../../../../domain/plane';
 import type { Preset } from '../../../../domain/preset';
 import { space, TOUCH_TARGET, typeScale } from '../../../../ui/theme';
+import { useTextGrowth } from '../../../../ui/use-text-growth';
 import type { PanelProps } from '../../tool';
 import { PresetTile, TILE_GAP } from './preset-tile';
 
@@ -13,14 +14,14 @@ const SIDE_MARGIN = space.lg - TILE_GAP / 2;
 const GRID = { leastHeight: 260, columns: 3 };
 const ROW_TILE = { width: 80, mostHeight: 116 };
 
-function tileSizeIn(box: Size, fontScale: number): Size {
+function tileSizeIn(box: Size, fontScale: number, growth: number): Size {
   if (box.height >= GRID.leastHeight) {
     const side = Math.floor((box.width - 2 * SIDE_MARGIN) / GRID.columns - TILE_GAP);
     return { width: side, height: side };
   }
   const spare = box.height - TILE_GAP - space.xs - typeScale.caption.lineHeight * fontScale;
   return {
-    width: ROW_TILE.width,
+    width: Math.round(ROW_TILE.width * growth),
     height: clamp(Math.floor(spare), TOUCH_TARGET, ROW_TILE.mostHeight),
   };
 }
@@ -33,7 +34,7 @@ interface Props extends PanelProps {
 
 /** Only the tiles in sight, and one more on either side, exist and ask for a thumbnail. */
 export function PresetTiles({ editor, presets, box, onTapAgain }: Props): ReactElement {
-  const size = tileSizeIn(box, useWindowDimensions().fontScale);
+  const size = tileSizeIn(box, useWindowDimensions().fontScale, useTextGrowth());
   const isGrid = box.height >= GRID.leastHeight;
   const tiles = useMemo(() => [null, ...presets].map((preset) => ({ preset })), [presets]);
   // With "None" in front, the chosen preset's index is that of the tile before its own.

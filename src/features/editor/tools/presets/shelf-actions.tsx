@@ -22,7 +22,10 @@ export const ShelfActions = observer(function ShelfActions({
   const { kind, presets } = editing.shelves.open;
   const isOwnShelf = kind === 'mine' || kind === 'pack';
   const hasRoomForStar = !isOwnShelf || width >= ROOM_FOR_ALL;
-  const applied = collection.find(editor.settled.presetId ?? '');
+  const inUse = collection.find(editor.settled.presetId ?? '');
+  // A star that was just taken off stays in reach under Favorites, to be put back.
+  const isInSight = kind === 'favorites' || presets.some(({ id }) => id === inUse?.id);
+  const applied = isInSight ? inUse : undefined;
   const described = applied ?? presets.at(0);
   return (
     <>

@@ -3,9 +3,9 @@ import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../ui/button';
-import { ChipRow } from '../../../../ui/chip';
 import { Progress } from '../../../../ui/progress';
 import { space } from '../../../../ui/theme';
+import { PanelRow } from '../../panel-row';
 import type { PanelProps } from '../../tool';
 import { selectionOf } from './selection';
 
@@ -28,7 +28,7 @@ export const DetectSubject = observer(function DetectSubject({
   }
   const kind = editor.settled.selective.maskId ? 'secondary' : 'primary';
   return (
-    <ChipRow>
+    <PanelRow>
       <Button
         compact
         kind={kind}
@@ -37,7 +37,7 @@ export const DetectSubject = observer(function DetectSubject({
         onPress={() => detection.run()}
       />
       {children}
-    </ChipRow>
+    </PanelRow>
   );
 });
 

@@ -7,9 +7,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { brushParameters } from '../../../../domain/brush';
 import { keysOf } from '../../../../domain/records';
-import { Chip, ChipRow } from '../../../../ui/chip';
+import { Chip } from '../../../../ui/chip';
 import { Slider } from '../../../../ui/slider';
 import { space } from '../../../../ui/theme';
+import { PanelRow } from '../../panel-row';
 import type { PanelProps } from '../../tool';
 import { DetectSubject } from './detect-subject';
 import { RemoveBackground } from './remove-background';
@@ -25,7 +26,10 @@ export const SelectPanel = observer(function SelectPanel({ editor }: PanelProps)
         <Chip label="Invert" disabled={!hasMask} onPress={() => masks.invert()} />
         <Chip label="Clear" disabled={!hasMask} onPress={() => masks.clear()} />
       </DetectSubject>
-      <ChipRow>
+      <View style={styles.inset}>
+        <RemoveBackground editor={editor} />
+      </View>
+      <PanelRow>
         <Chip
           label="Brush in"
           icon={Brush}
@@ -44,7 +48,7 @@ export const SelectPanel = observer(function SelectPanel({ editor }: PanelProps)
           selected={brush.snaps}
           onPress={() => setBrush({ snaps: !brush.snaps })}
         />
-      </ChipRow>
+      </PanelRow>
       <View style={[styles.inset, styles.sliders]}>
         {keysOf(brushParameters).map((name) => (
           <View key={name} style={styles.half}>
@@ -55,9 +59,6 @@ export const SelectPanel = observer(function SelectPanel({ editor }: PanelProps)
             />
           </View>
         ))}
-      </View>
-      <View style={styles.inset}>
-        <RemoveBackground editor={editor} />
       </View>
     </ScrollView>
   );

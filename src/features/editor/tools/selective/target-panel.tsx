@@ -4,6 +4,7 @@ import { basicParameters, selectiveParameters } from '../../../../domain/recipe/
 import type { SelectiveTarget } from '../../../../domain/recipe/recipe';
 import { adjustTarget, slidersOf, withSelective } from '../../../../domain/recipe/selective';
 import { keysOf } from '../../../../domain/records';
+import { Text } from '../../../../ui/text';
 import { PanelPrompt } from '../../panel-prompt';
 import { EditorSlider } from '../../recipe-slider';
 import { SliderList } from '../../slider-list';
@@ -12,18 +13,15 @@ import { basicTracks } from '../adjust/tracks';
 import { DetectSubject } from './detect-subject';
 import { RemoveBackground } from './remove-background';
 
-function BackgroundControls({ editor }: PanelProps): ReactElement {
+function BlurSlider({ editor }: PanelProps): ReactElement {
   return (
-    <>
-      <RemoveBackground editor={editor} />
-      <EditorSlider
-        editor={editor}
-        control="selective.bgBlur"
-        range={selectiveParameters.bgBlur}
-        read={({ selective }) => selective.bgBlur}
-        write={(recipe, bgBlur) => withSelective(recipe, { bgBlur })}
-      />
-    </>
+    <EditorSlider
+      editor={editor}
+      control="selective.bgBlur"
+      range={selectiveParameters.bgBlur}
+      read={({ selective }) => selective.bgBlur}
+      write={(recipe, bgBlur) => withSelective(recipe, { bgBlur })}
+    />
   );
 }
 
@@ -40,9 +38,20 @@ export const TargetPanel = observer(function TargetPanel({
       </PanelPrompt>
     );
   }
+  if (target === 'background' && editor.settled.selective.bgRemoved) {
+    return (
+      <SliderList>
+        <RemoveBackground editor={editor} />
+        <Text variant="caption" tone="muted">
+          The cut-out exports as a transparent PNG. Bring the background back to blur or adjust it.
+        </Text>
+      </SliderList>
+    );
+  }
   return (
     <SliderList>
-      {target === 'background' && <BackgroundControls editor={editor} />}
+      {target === 'background' && <RemoveBackground editor={editor} />}
+      {target === 'background' && <BlurSlider editor={editor} />}
       {keysOf(basicParameters).map((name) => (
         <EditorSlider
           key={name}

@@ -1,20 +1,25 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { clamp } from '../../../../domain/numbers';
+import type { Size } from '../../../../domain/plane';
 import { textureKinds, textureParameters } from '../../../../domain/recipe/parameters';
 import type { TextureKind, Values } from '../../../../domain/recipe/recipe';
 import { withValues } from '../../../../domain/recipe/values';
-import { ChipRow } from '../../../../ui/chip';
 import { selectionProps } from '../../../../ui/selection';
 import { Text } from '../../../../ui/text';
-import { radius, space } from '../../../../ui/theme';
+import { radius, space, TOUCH_TARGET, typeScale } from '../../../../ui/theme';
 import { themedStyles } from '../../../../ui/theme-context';
 import { Touchable } from '../../../../ui/touchable';
+import { useSize } from '../../../../ui/use-size';
 import { RecipeThumbnail } from '../../../../views/preset-thumbnail';
+import { PanelRow } from '../../panel-row';
 import { RecipeSlider } from '../../recipe-slider';
 import type { PanelProps } from '../../tool';
 
-const THUMBNAIL = { width: 72, height: 96 };
+const THUMBNAIL = { width: 76, mostHeight: 104 };
+/** Points that the Opacity slider's track and the gaps take. */
+const ROOM_FOR_TRACK = 48;
 /** Specks and fibers are too small to see in a thumbnail of the whole photo. */
 const closeUps: Partial<Record<TextureKind, number>> = { dust: 4, filmDust: 4, paper: 4 };
 const FIRST_OPACITY = 70;
@@ -40,52 +45,70 @@ const texture = (kind: TextureKind | null, opacity: number): Values => ({
   'texture.opacity': kind ? opacity : 0,
 });
 
-export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelProps): ReactElement {
+/** As tall as leaves the tiles' names and the Opacity slider in sight. */
+function thumbnailSizeIn(panel: Size, fontScale: number): Size {
+  const spare = panel.height - ROOM_FOR_TRACK - 2 * typeScale.caption.lineHeight * fontScale;
+  const { width, mostHeight } = THUMBNAIL;
+  return { width, height: clamp(Math.floor(spare), TOUCH_TARGET, mostHeight) };
+}
+
+const TextureTile = observer(function TextureTile({
+  editor,
+  kind,
+  size,
+}: PanelProps & { readonly kind: TextureKind | null; readonly size: Size }): ReactElement {
   const styles = useStyles();
   const current = editor.settled.texture;
+  const [label, selected] = [kind ? names[kind] : 'None', kind === current.kind];
+  const recipe = withValues(editor.settled, {
+    ...(kind && dimmed),
+    ...texture(kind, textureParameters.opacity.max),
+  });
   return (
-    <ScrollView contentContainerStyle={styles.panel}>
-      <ChipRow>
-        {[null, ...textureKinds].map((kind) => {
-          const [label, selected] = [kind ? names[kind] : 'None', kind === current.kind];
-          const recipe = withValues(editor.settled, {
-            ...(kind && dimmed),
-            ...texture(kind, textureParameters.opacity.max),
-          });
-          return (
-            <Touchable
-              key={label}
-              aria-label={label}
-              {...selectionProps(selected)}
-              onPress={() => editor.set(texture(kind, current.opacity || FIRST_OPACITY))}
-              style={styles.tile}
-            >
-              <View>
-                <RecipeThumbnail
-                  photo={editor.subject.photo}
-                  recipe={recipe}
-                  size={THUMBNAIL}
-                  zoom={kind ? closeUps[kind] : 1}
-                />
-                {selected && <View style={styles.ring} />}
-              </View>
-              <Text variant="caption" centered tone={selected ? 'accent' : 'text'}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </ChipRow>
+    <Touchable
+      aria-label={label}
+      {...selectionProps(selected)}
+      onPress={() => editor.set(texture(kind, current.opacity || FIRST_OPACITY))}
+      style={styles.tile}
+    >
+      <View>
+        <RecipeThumbnail
+          photo={editor.subject.photo}
+          recipe={recipe}
+          size={size}
+          zoom={kind ? closeUps[kind] : 1}
+        />
+        {selected && <View style={styles.ring} />}
+      </View>
+      <Text variant="caption" tone={selected ? 'accent' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelProps): ReactElement {
+  const styles = useStyles();
+  const [panel, onLayout] = useSize();
+  const size = thumbnailSizeIn(panel, useWindowDimensions().fontScale);
+  return (
+    <ScrollView onLayout={onLayout}>
+      {panel.height > 0 && (
+        <PanelRow>
+          {[null, ...textureKinds].map((kind) => (
+            <TextureTile key={kind} editor={editor} kind={kind} size={size} />
+          ))}
+        </PanelRow>
+      )}
       <View style={styles.opacity}>
-        {current.kind && <RecipeSlider editor={editor} path="texture.opacity" />}
+        {editor.settled.texture.kind && <RecipeSlider editor={editor} path="texture.opacity" />}
       </View>
     </ScrollView>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  panel: { gap: space.sm, paddingTop: space.sm },
-  tile: { gap: space.xs },
+  tile: { alignItems: 'center', gap: space.xs, marginVertical: space.xs },
   ring: {
     position: 'absolute',
     inset: 0,
