@@ -1,20 +1,20 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 import { useApp } from '../../state/app-context';
 import type { Notice } from '../../state/notices';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { COLUMN_WIDTH, radius, space } from '../../ui/theme';
-import { themedStyles } from '../../ui/theme-context';
+import { COLUMN_WIDTH, palettes, radius, space } from '../../ui/theme';
+import { SchemeContext } from '../../ui/theme-context';
 
 const GLANCE_MS = 2500;
 const READING_MS = 7000;
 /** Below a screen's top bar, whose buttons stay in reach. */
 const TOP_OFFSET = 60;
 
+/** Dark in both themes, to stand out from what it covers. A tap sends it away. */
 function Toast({ notice, onDone }: { notice: Notice; onDone: () => void }): ReactElement {
-  const styles = useStyles();
   const { notices } = useApp();
   const { action, ...words } = notice;
   const act = async (): Promise<void> => {
@@ -27,16 +27,18 @@ function Toast({ notice, onDone }: { notice: Notice; onDone: () => void }): Reac
   };
   return (
     <View style={styles.lane}>
-      <View style={styles.toast}>
-        <Banner {...words}>
-          {action && <Button compact kind="plain" label={action.label} onPress={act} />}
-        </Banner>
-      </View>
+      <Pressable accessible={false} tabIndex={-1} onPress={onDone} style={styles.toast}>
+        <SchemeContext value="dark">
+          <Banner {...words}>
+            {action && <Button compact kind="plain" label={action.label} onPress={act} />}
+          </Banner>
+        </SchemeContext>
+      </Pressable>
     </View>
   );
 }
 
-/** Shows the app's notices. */
+/** Shows the app's latest notice. A stack of them would hide the photo. */
 export function Toasts(): ReactElement {
   const { notices } = useApp();
   useEffect(
@@ -50,10 +52,10 @@ export function Toasts(): ReactElement {
       }),
     [notices],
   );
-  return <Toaster position="top-center" offset={TOP_OFFSET} visibleToasts={2} gap={space.sm} />;
+  return <Toaster position="top-center" offset={TOP_OFFSET} visibleToasts={1} />;
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   lane: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
-  toast: { borderRadius: radius.group + 1, borderWidth: 1, borderColor: colors.track },
-}));
+  toast: { borderRadius: radius.group + 1, borderWidth: 1, borderColor: palettes.dark.track },
+});
