@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { BATCH_UNDO_TIME, type BatchStep } from '../../domain/batch';
 import type { Database, Row } from '../../ports/database';
+import { insertRows } from '../insert-rows';
 import { storedRecipe } from './edit-schema';
-import { insertRows } from './insert-rows';
 
 const labelRow = type({ label: 'string' });
 

@@ -1,8 +1,8 @@
 import { shapeOf, type Edit, type EditSummary, type Origin } from '../../domain/edit';
 import { EditUnavailable } from '../../domain/edit-fault';
 import type { Database, SqlValue } from '../../ports/database';
+import { insertRows } from '../insert-rows';
 import { columnValuesOf, editColumns, editOf, summaryOf } from './edit-schema';
-import { insertRows } from './insert-rows';
 
 const COLUMNS = editColumns.join(', ');
 

@@ -8,6 +8,7 @@ import {
 import { partialLookSchema } from '../../domain/recipe/schema';
 import type { SqlValue } from '../../ports/database';
 import type { Connection } from '../connection';
+import { insertRows } from '../insert-rows';
 import type { SweptTable } from '../swept-table';
 
 const revisionText = type('string.json.parse').to({ id: 'string', earlier: 'string[]' });
@@ -37,13 +38,6 @@ const columns: Readonly<Record<string, (preset: CustomPreset) => SqlValue>> = {
   updatedAt: (preset) => preset.updatedAt,
   deletedAt: (preset) => preset.deletedAt,
 };
-const columnNames = Object.keys(columns);
-
-/** The rows travel as one JSON array, so that a pack of thousands is a single statement. */
-const UPSERT = `
-  INSERT INTO presets (${columnNames.join()})
-  SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`;
 
 const HAS_ID = 'id IN (SELECT value FROM json_each(?))';
 const REMEMBER_DELETED = `REPLACE INTO deletedPresets SELECT id, revision FROM presets WHERE ${HAS_ID}`;
@@ -86,7 +80,7 @@ export function writePresetRows(
   const rows = presets.map((preset) => Object.values(columns).map((valueOf) => valueOf(preset)));
   const idList = JSON.stringify(presets.map(({ id }) => id));
   return connection.transaction(async (database) => {
-    await database.run(UPSERT, [JSON.stringify(rows.reverse())]);
+    await insertRows(database, 'presets', Object.keys(columns), rows.reverse(), { key: 'id' });
     await database.run(`DELETE FROM deletedPresets WHERE ${HAS_ID}`, [idList]);
     await database.run(`${REMEMBER_DELETED} AND deletedAt IS NOT NULL`, [idList]);
     await database.run(COUNT_CHANGE);
