@@ -1,5 +1,6 @@
 import { convertLabToLch, convertRgbToLab65 } from 'culori/fn';
 import { expect, test } from 'vitest';
+import { meanOf } from '../../src/domain/numbers';
 import { skinTones } from './skin-chart';
 import { examplePixels, mapped } from '../../test/support/rendering';
 import { builtInPresets, type BuiltInPreset } from '../../src/domain/built-ins';
@@ -26,8 +27,7 @@ test('on tone and color alone, every look is a mean ΔE of 2 from the original a
     { name: 'Original', colors: original },
     ...builtInPresets.map((look) => ({ name: look.name, colors: under(look, original) })),
   ];
-  const apart = (a: Rgb[], b: Rgb[]) =>
-    a.reduce((sum, color, index) => sum + deltaE(color, b[index]), 0) / a.length;
+  const apart = (a: Rgb[], b: Rgb[]) => meanOf(a.map((color, index) => deltaE(color, b[index])));
   const alike = versions.flatMap((one, index) =>
     versions
       .slice(index + 1)

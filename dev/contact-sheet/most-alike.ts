@@ -1,6 +1,7 @@
 import { parse } from 'node:path';
 import sharp from 'sharp';
 import { meanDeltaE } from '../../src/domain/color-difference';
+import { meanOf } from '../../src/domain/numbers';
 import type { Pixels } from '../../src/domain/pixels';
 import type { Row } from './lay-out';
 
@@ -20,7 +21,7 @@ export async function mostAlike(rows: readonly Row[]): Promise<string> {
       const least = Math.min(...apart);
       return {
         names: `${name} and ${row.name}`,
-        mean: apart.reduce((sum, deltaE) => sum + deltaE) / apart.length,
+        mean: meanOf(apart),
         least,
         photo: parse(row.cells[apart.indexOf(least)]).name,
       };

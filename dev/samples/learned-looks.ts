@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { meanOf } from '../../src/domain/numbers';
 import { withHeadlessRender, type HeadlessRender } from '../render/headless-render';
-import { differenceOf, meanOf, writeExample } from './presets/pictures';
+import { differenceOf, writeExample } from './presets/pictures';
 import type { SampleRun } from './sample-check';
 
 const LOOKS = ['size25-film.cube', 'photoshop-32.cube', 'gmic-13-black-and-white.cube'];

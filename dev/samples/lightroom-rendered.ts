@@ -1,8 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { meanOf } from '../../src/domain/numbers';
 import { stemOf } from '../../src/formats/file-name';
 import { withHeadlessRender } from '../render/headless-render';
-import { coarseDifferenceOf, differenceOf, meanOf } from './presets/pictures';
+import { coarseDifferenceOf, differenceOf } from './presets/pictures';
 import type { SampleRun } from './sample-check';
 
 /** Our difference from Lightroom's renders over the unedited photos': the aim, and a regression. */

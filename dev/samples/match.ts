@@ -1,6 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { meanDeltaE } from '../../src/domain/color-difference';
+import { meanOf } from '../../src/domain/numbers';
 import { pngOf, relit, relitFrames, thinned } from '../../test/support/relit-frames';
 import { readPixels } from '../drive/read-pixels';
 import { withHeadlessRender, type HeadlessRender } from '../render/headless-render';
@@ -33,12 +34,12 @@ async function errorsOn(photo: string, render: HeadlessRender, scratch: string):
   return errors;
 }
 
-const meanOf = (errors: readonly Errors[], kind: keyof Errors): number =>
-  errors.reduce((sum, error) => sum + error[kind], 0) / errors.length;
+const meanError = (errors: readonly Errors[], kind: keyof Errors): number =>
+  meanOf(errors.map((error) => error[kind]));
 
 const summaryOf = (errors: readonly Errors[]): string =>
   (['unmatched', 'matched', 'best'] as const)
-    .map((kind) => `${kind} ΔE ${meanOf(errors, kind).toFixed(2)}`)
+    .map((kind) => `${kind} ΔE ${meanError(errors, kind).toFixed(2)}`)
     .join(', ');
 
 /** Match was tuned on none of these photos. */
@@ -50,11 +51,11 @@ export async function check({ folder, scratch, report }: SampleRun): Promise<voi
   await withHeadlessRender({ folder: scratch }, async (render) => {
     for (const photo of photos) {
       const errors = await errorsOn(join(folder, photo), render, scratch);
-      const isBetter = meanOf(errors, 'matched') < meanOf(errors, 'unmatched') / 2;
+      const isBetter = meanError(errors, 'matched') < meanError(errors, 'unmatched') / 2;
       report(photo, isBetter ? [] : ['matching does not halve the error'], summaryOf(errors));
       all.push(...errors);
     }
   });
-  const isClose = meanOf(all, 'matched') <= MOST_DELTA_E;
+  const isClose = meanError(all, 'matched') <= MOST_DELTA_E;
   report('all photos', isClose ? [] : [`mean ΔE is over ${MOST_DELTA_E}`], summaryOf(all));
 }

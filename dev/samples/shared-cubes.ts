@@ -2,13 +2,13 @@ import { join } from 'node:path';
 import { builtInPresets } from '../../src/domain/built-ins';
 import { deltaE } from '../../src/domain/color-difference';
 import { gridOf } from '../../src/domain/lut-grid';
-import { mix } from '../../src/domain/numbers';
+import { meanOf, mix } from '../../src/domain/numbers';
 import { categories } from '../../src/domain/preset';
 import { pickGroups, withValues } from '../../src/domain/recipe/values';
 import { mapRgb } from '../../src/domain/srgb';
 import { withHeadlessRender } from '../render/headless-render';
 import { hasOpenColorIo, throughOpenColorIo } from './presets/opencolorio';
-import { meanOf, readStrip, writeStrip } from './presets/pictures';
+import { readStrip, writeStrip } from './presets/pictures';
 import type { SampleRun } from './sample-check';
 
 const MOST_DELTA_E = 1;

@@ -9,6 +9,11 @@ export function smoothstep(from: number, to: number, value: number): number {
   return t * t * (3 - 2 * t);
 }
 
+export const sumOf = (values: readonly number[]): number =>
+  values.reduce((sum, value) => sum + value, 0);
+
+export const meanOf = (values: readonly number[]): number => sumOf(values) / values.length;
+
 /** Too fine to see in a stop, a curve or a position, and coarse enough to drop rounding error. */
 export const FINE_STEP = 0.000001;
 

@@ -22,9 +22,6 @@ export async function coarseDifferenceOf(
   return meanDeltaE(await shrink(one), await shrink(other));
 }
 
-export const meanOf = (values: readonly number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
-
 /** A PNG with one pixel of each color (0…1). */
 export async function writeStrip(path: string, colors: readonly Rgb[]): Promise<void> {
   const levels = Uint8ClampedArray.from(colors.flat(), (value) => value * 255);

@@ -1,6 +1,6 @@
 import { colorAt, deltaE } from '../color-difference';
 import { identityGrid, type ColorGrid } from '../lut-grid';
-import { clamp } from '../numbers';
+import { clamp, meanOf } from '../numbers';
 import type { Rgb } from '../pixels';
 import { Refusal } from '../refusal';
 import { mapRgb } from '../srgb';
@@ -44,7 +44,7 @@ function missOf(look: ColorMap, { before, after }: PhotoPair): number {
     const shown = mapRgb(look(colorAt(before, pixel)), (value) => clamp(value, 0, 1));
     return deltaE(shown, colorAt(after, pixel));
   });
-  return misses.reduce((sum, miss) => sum + miss) / misses.length;
+  return meanOf(misses);
 }
 
 /** The smooth LUT that best turns `before` into `after`. Refuses two different pictures. */

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { relit, relitFrames, shrunk, thinned } from '../../../test/support/relit-frames';
 import { examplePixels } from '../../../test/support/rendering';
 import { meanDeltaE } from '../color-difference';
+import { meanOf } from '../numbers';
 import type { Pixels } from '../pixels';
 import { LIGHT_SAMPLE_EDGE, lightOf, matchLight } from './match-light';
 
@@ -21,7 +22,7 @@ test('frames in other light, some with a new color in them, land within ΔE 1 of
       errors.push(meanDeltaE(thinned(relit(shot, gains)), thinned(truth)));
     }
   }
-  expect(errors.reduce((a, b) => a + b) / errors.length).toBeLessThan(1);
+  expect(meanOf(errors)).toBeLessThan(1);
 });
 
 test('matching a photo to itself changes nothing, however little is in it', async () => {

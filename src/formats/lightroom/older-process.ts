@@ -1,4 +1,5 @@
 import { curveSampler } from '../../domain/curve';
+import { sumOf } from '../../domain/numbers';
 import { straightCurve } from '../../domain/recipe/recipe';
 import { curveAt, curveSetting, namedCurves } from './point-curve';
 import { keysLike, numberAt, textAt, without, type Setting, type Settings } from './settings';
@@ -37,7 +38,7 @@ function upgradeSliders(settings: Settings, isRaw: boolean): [string, Setting][]
       const value = numberAt(settings, key);
       return value === undefined ? [] : [gain * (value - (isRaw ? rawDefault : 0))];
     });
-    return parts.length > 0 ? [[successor, String(parts.reduce((sum, part) => sum + part))]] : [];
+    return parts.length > 0 ? [[successor, String(sumOf(parts))]] : [];
   });
 }
 

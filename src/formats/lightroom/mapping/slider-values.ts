@@ -1,5 +1,5 @@
 import { convertRgbToHsv } from 'culori/fn';
-import { mix } from '../../../domain/numbers';
+import { mix, sumOf } from '../../../domain/numbers';
 import { sliderRows, type SliderPath } from '../../../domain/recipe/fields';
 import {
   basicParameters,
@@ -66,8 +66,7 @@ function valuesFrom(sources: Sources, settings: Settings): Values {
       const value = numberAt(settings, key);
       return value === undefined ? [] : gain * value;
     });
-    const sum = parts.reduce((total, part) => total + part, 0);
-    return parts.length > 0 ? [[path, onSlider(sum, rowOf(path))] as const] : [];
+    return parts.length > 0 ? [[path, onSlider(sumOf(parts), rowOf(path))] as const] : [];
   });
   return Object.fromEntries(entries);
 }
