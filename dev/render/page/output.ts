@@ -24,6 +24,14 @@ type Look = Pick<Scene, 'recipe' | 'lut'>;
 const lightOfFile = async (host: ImagingHost, path: string): Promise<Light> =>
   withOpenPhoto(host, await readFile(path), (source) => measureLight(host.renderer, source));
 
+/** Nothing is shown here, and wide blurs need no more than this. A mask is as fine as the preview. */
+const withSmallPreview = ({ services }: ImagingHost): Pick<ImagingHost, 'services'> => ({
+  services: {
+    ...services,
+    limits: { ...services.limits, previewEdge: services.limits.previewEdge / 2 },
+  },
+});
+
 async function photoOf(
   host: ImagingHost,
   job: Job,
@@ -33,7 +41,7 @@ async function photoOf(
   const reference = job.matchTo ? await lightOfFile(host, job.matchTo) : null;
   const bytes = await readFile(job.photo);
   const withScene: ExportSubject['withScene'] = (use) =>
-    withOpenPhoto(host, bytes, async (source) => {
+    withOpenPhoto(job.detectSubject ? host : withSmallPreview(host), bytes, async (source) => {
       const stops = reference && matchLight(measureLight(host.renderer, source), reference);
       const match = stops && { stops, amount: strengthParameter.max };
       const recipe = recipeOfJob(job, { ...look.recipe, match }, source.size);
