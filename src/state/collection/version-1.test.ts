@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { cloudNames, presetPhone } from '../../../test/support/preset-phone';
 import { neutralRecipe } from '../../domain/recipe/recipe';
-import { valuesOf } from '../../domain/recipe/values';
+import { groupValuesOf, valuesOf } from '../../domain/recipe/values';
 
 const fixture = (name: string) => ({
   name,
@@ -37,7 +37,7 @@ const bothPresets = [
 test('a .mypreset from version 1 imports', async () => {
   const [preset] = await (await presetPhone()).import(fixture('warm-dusk.mypreset'));
   expect(preset.name).toBe('Warm Dusk');
-  expect(valuesOf(preset.recipe)).toMatchObject(warmDusk);
+  expect(groupValuesOf(preset.recipe)).toMatchObject(warmDusk);
 });
 
 test('an "Export all presets" zip from version 1 imports', async () => {
@@ -50,7 +50,7 @@ test('a backup from version 1 restores, and merges with the next', async () => {
   await phone.backup.restore();
   const [preset] = phone.collection.custom;
   expect(phone.collection.custom).toMatchObject(bothPresets);
-  expect(valuesOf(preset.recipe)).toMatchObject(warmDusk);
+  expect(groupValuesOf(preset.recipe)).toMatchObject(warmDusk);
 
   await phone.collection.rename(preset.id, 'Warmer');
   await phone.backup.setOn(true);
