@@ -3,14 +3,13 @@ import sharp from 'sharp';
 import { meanDeltaE } from '../../src/domain/color-difference';
 import { meanOf } from '../../src/domain/numbers';
 import type { Pixels } from '../../src/domain/pixels';
+import { pixelsOf } from '../../test/support/libvips';
 import type { Row } from './lay-out';
 
 const SAMPLE = { width: 20, height: 20 };
 
-async function sampleOf(cell: string): Promise<Pixels> {
-  const sample = sharp(cell).resize({ ...SAMPLE, fit: 'fill', kernel: 'nearest' });
-  return { ...SAMPLE, data: await sample.ensureAlpha().raw().toBuffer() };
-}
+const sampleOf = (cell: string): Promise<Pixels> =>
+  pixelsOf(sharp(cell).resize({ ...SAMPLE, fit: 'fill', kernel: 'nearest' }));
 
 /** Names the two rows that differ least over all photos, and the two that do on any one photo. */
 export async function mostAlike(rows: readonly Row[]): Promise<string> {

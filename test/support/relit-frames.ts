@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import type { Pixels, Rgb } from '../../src/domain/pixels';
 import { toEncoded, toLinear } from '../../src/domain/srgb';
+import { imageOf, pixelsOf } from './libvips';
 
 /** Each frame's side, as a share of the photo's. */
 const FRAME = 0.7;
@@ -34,18 +35,11 @@ function withIntruder({ width, height, data: given }: Pixels, index: number): Pi
   return { width, height, data };
 }
 
-const rawOf = ({ data, ...size }: Pixels) => sharp(data, { raw: { ...size, channels: 4 } });
-
-async function pixelsOf(image: ReturnType<typeof sharp>): Promise<Pixels> {
-  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, data: new Uint8Array(data) };
-}
-
 export const pngOf = async (pixels: Pixels) =>
-  new Uint8Array(await rawOf(pixels).removeAlpha().png().toBuffer());
+  new Uint8Array(await imageOf(pixels).removeAlpha().png().toBuffer());
 
 export const shrunk = (pixels: Pixels, edge: number) =>
-  pixelsOf(rawOf(pixels).resize(edge, edge, { fit: 'inside', kernel: 'linear' }));
+  pixelsOf(imageOf(pixels).resize(edge, edge, { fit: 'inside', kernel: 'linear' }));
 
 /** One pixel in 101: enough for a mean ΔE, and unlike shrinking, it averages no error away. */
 export function thinned({ width, height, data }: Pixels): Pixels {
@@ -68,7 +62,7 @@ export async function relitFrames(path: string, count: number, edge: number) {
   const frameAt = (x: number, y: number) => {
     const left = Math.round((photo.width - width) / 2 + x * width);
     const top = Math.round((photo.height - height) / 2 + y * height);
-    return pixelsOf(rawOf(photo).extract({ left, top, width, height }));
+    return pixelsOf(imageOf(photo).extract({ left, top, width, height }));
   };
   const frames = Array.from({ length: count }, async (_, index) => {
     const across = 0.2 * scatter(index, 7);

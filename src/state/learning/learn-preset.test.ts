@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
+import { imageOf, pixelsOf } from '../../../test/support/libvips';
 import { testServices } from '../../../test/support/services';
 import { colorAt, meanDeltaE } from '../../domain/color-difference';
 import { mix, smoothstep } from '../../domain/numbers';
@@ -13,15 +14,8 @@ const services = testServices();
 const host = { services, renderer: new Renderer(services.skia, services.limits) };
 afterAll(() => host.renderer.dispose());
 
-async function pixelsOf(image: ReturnType<typeof sharp>): Promise<Pixels> {
-  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, data: new Uint8Array(data) };
-}
-
 const example = (name: string, width = 240, height = 160) =>
   pixelsOf(sharp(`assets/examples/${name}.jpg`).resize(width, height));
-const imageOf = ({ data, width, height }: Pixels) =>
-  sharp(data, { raw: { width, height, channels: 4 } });
 
 /** Warm, contrasty and faded, with muted colors. */
 function filmLook(color: Rgb): Rgb {
