@@ -1,4 +1,4 @@
-import { hasSignature, viewOf } from '../../src/formats/photo/binary';
+import { hasSignature, viewOf } from '../../src/formats/binary';
 import { heifProperties } from '../../src/formats/photo/heif';
 import { withProfile } from '../../src/formats/photo/jpeg';
 

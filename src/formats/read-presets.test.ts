@@ -18,7 +18,8 @@ import {
 } from '../../test/support/preset-files';
 import { defaultLimits, MEGABYTE } from '../domain/limits';
 import { partialLookSchema } from '../domain/recipe/schema';
-import { readMypreset, writeMypreset } from './mypreset/mypreset';
+import { readMypreset } from './mypreset/mypreset';
+import { writeMypreset } from './mypreset/write-mypreset';
 import { readPresets } from './read-presets';
 
 const xmp = xmpText(

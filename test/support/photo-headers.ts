@@ -1,5 +1,5 @@
 import type { Size } from '../../src/domain/plane';
-import { bigEndian16, bigEndian32 } from '../../src/formats/photo/binary';
+import { bigEndian16, bigEndian32 } from '../../src/formats/binary';
 
 const words = (...values: number[]) => Buffer.from(values.flatMap(bigEndian32));
 

@@ -8,7 +8,7 @@ import type { Scene } from '../../../src/engine/scene';
 import { lookAsCube } from '../../../src/formats/cube/look-as-cube';
 import { readMetadata } from '../../../src/formats/exif/read-metadata';
 import { extensionOf, stemOf } from '../../../src/formats/file-name';
-import { writeMypreset } from '../../../src/formats/mypreset/mypreset';
+import { writeMypreset } from '../../../src/formats/mypreset/write-mypreset';
 import { exportPhoto, type ExportSubject } from '../../../src/imaging/export-photo';
 import type { ImagingHost } from '../../../src/imaging/host';
 import { withOpenPhoto } from '../../../src/imaging/open-source';

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { EntryHeader } from '../../domain/backup/revision';
-import { isMypreset, type PortablePreset } from '../mypreset/mypreset';
-import { mypresetPieces } from './mypreset-pieces';
+import { isMypreset } from '../mypreset/mypreset';
+import { mypresetPieces, type PortablePreset } from '../mypreset/write-mypreset';
 
 const QUOTE = '"'.charCodeAt(0);
 /** No text in an entry but a LUT is this long. */

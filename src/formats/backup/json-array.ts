@@ -1,5 +1,5 @@
 import { Refusal } from '../../domain/refusal';
-import { joinBytes } from '../photo/binary';
+import { joinBytes } from '../binary';
 
 const [OPEN_ARRAY, CLOSE_ARRAY, OPEN_OBJECT, CLOSE_OBJECT, COMMA, QUOTE, BACKSLASH] =
   new TextEncoder().encode('[]{},"\\');

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import type { Size } from '../../domain/plane';
-import { bigEndian16, bigEndian32, joinBytes } from '../photo/binary';
+import { bigEndian16, bigEndian32, joinBytes } from '../binary';
 import type { Metadata, TagType, TagValue } from './kept-tags';
 
 const HEADER = joinBytes(strToU8('MM\0*'), bigEndian32(8));

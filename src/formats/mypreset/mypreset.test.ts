@@ -18,7 +18,8 @@ import { neutralRecipe, straightCurve, type Values } from '../../domain/recipe/r
 import { groupsOf, withValues } from '../../domain/recipe/values';
 import { keysOf, recordOf } from '../../domain/records';
 import { lookOf } from '../imported-preset';
-import { readMypreset, writeMypreset } from './mypreset';
+import { readMypreset } from './mypreset';
+import { writeMypreset } from './write-mypreset';
 
 /** JSON has no −0. */
 const within = ({ min, max }: { min: number; max: number }) =>

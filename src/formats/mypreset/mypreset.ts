@@ -10,8 +10,8 @@ import type { PresetFormat } from '../preset-format';
 import { invalidPreset } from '../refusals';
 import { firstFaultOf, readSharedRecipe } from './shared-recipe';
 
-const FORMAT = 'mypreset';
-const VERSION = 1;
+export const FORMAT = 'mypreset';
+export const VERSION = 1;
 /** A multiple of four, so that each piece of base64 is whole. */
 const PIECE_LENGTH = 128 * 1024;
 
@@ -26,22 +26,6 @@ const envelope = type({
 });
 
 const newerEnvelope = type({ format: type.unit(FORMAT), version: type.number.moreThan(VERSION) });
-
-/** A preset on its way out. Leave out `favorite` and `pack` of one that goes to somebody else. */
-export interface PortablePreset extends Partial<Pick<ImportedPreset, 'favorite' | 'pack'>> {
-  readonly name: string;
-  readonly recipe: PartialLook;
-  readonly lut: Pick<ImportedLut, 'bytes' | 'amount'> | null;
-}
-
-export function mypresetObject({ name, recipe, lut, favorite, pack }: PortablePreset): object {
-  const shared = lut ? { ...recipe, lut: { amount: lut.amount } } : recipe;
-  const cube = lut ? base64.encode(lut.bytes) : undefined;
-  return { format: FORMAT, version: VERSION, name, favorite, pack, recipe: shared, lut: cube };
-}
-
-export const writeMypreset = (preset: PortablePreset): Uint8Array =>
-  new TextEncoder().encode(`${JSON.stringify(mypresetObject(preset), null, 2)}\n`);
 
 /** Hermes decodes text and base64 in JavaScript, and a LUT may be 10 MB of either. */
 async function inPieces(

@@ -1,5 +1,6 @@
 import type { ReadableFile } from '../../domain/readable-file';
 import type { Refusal } from '../../domain/refusal';
+import { viewOf } from '../binary';
 import { unsupportedZip } from '../refusals';
 
 /** A file as the list at the end of a zip declares it. Offsets follow PKWARE's APPNOTE. */
@@ -26,14 +27,13 @@ const LONGEST_DIRECTORY = 6 * 1024 * 1024;
 export const damagedZip = (): Refusal =>
   unsupportedZip('It is damaged or incomplete. Download it again.');
 
-export async function viewOf(
+export async function readView(
   file: ReadableFile,
   offset: number,
   length: number,
 ): Promise<DataView> {
   if (offset + length > file.size) throw damagedZip();
-  const bytes = await file.read(offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  return viewOf(await file.read(offset, length));
 }
 
 const uint64 = (view: DataView, at: number): number =>
@@ -41,7 +41,7 @@ const uint64 = (view: DataView, at: number): number =>
 
 async function findDirectory(zip: ReadableFile): Promise<{ offset: number; length: number }> {
   const tailLength = Math.min(zip.size, ZIP64_LOCATOR.length + END.length + END.longestComment);
-  const tail = await viewOf(zip, zip.size - tailLength, tailLength);
+  const tail = await readView(zip, zip.size - tailLength, tailLength);
   let end = tailLength - END.length;
   while (tail.getUint32(end, true) !== END.signature) end--;
 
@@ -49,7 +49,7 @@ async function findDirectory(zip: ReadableFile): Promise<{ offset: number; lengt
   if (locator < 0 || tail.getUint32(locator, true) !== ZIP64_LOCATOR.signature) {
     return { length: tail.getUint32(end + 12, true), offset: tail.getUint32(end + 16, true) };
   }
-  const end64 = await viewOf(zip, uint64(tail, locator + 8), ZIP64_END_LENGTH);
+  const end64 = await readView(zip, uint64(tail, locator + 8), ZIP64_END_LENGTH);
   return { length: uint64(end64, 40), offset: uint64(end64, 48) };
 }
 
@@ -98,7 +98,7 @@ export async function listZip(zip: ReadableFile): Promise<ZipEntry[]> {
     const { offset, length } = await findDirectory(zip);
     if (offset + length > zip.size) throw damagedZip();
     if (length > LONGEST_DIRECTORY) throw unsupportedZip('It holds too many files');
-    return readEntries(await viewOf(zip, offset, length));
+    return readEntries(await readView(zip, offset, length));
   } catch (error) {
     // A DataView throws this for any offset that points outside the file.
     throw error instanceof RangeError ? damagedZip() : error;

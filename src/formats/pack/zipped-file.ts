@@ -1,8 +1,9 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 import type { ReadableFile } from '../../domain/readable-file';
 import { checkpoint } from '../../domain/work';
+import { checksumOf } from '../binary';
 import { unsupportedZip } from '../refusals';
-import { damagedZip, viewOf, type ZipEntry } from './zip-directory';
+import { damagedZip, readView, type ZipEntry } from './zip-directory';
 
 const STORED = 0;
 const DEFLATED = 8;
@@ -76,7 +77,7 @@ async function packedBytesOf(
   if (entry.method !== STORED && entry.method !== DEFLATED) {
     throw unsupportedZip('It uses a rare compression. Unzip it first, then import the files.');
   }
-  const header = await viewOf(zip, entry.headerOffset, HEADER.length);
+  const header = await readView(zip, entry.headerOffset, HEADER.length);
   const start =
     entry.headerOffset + HEADER.length + header.getUint16(26, true) + header.getUint16(28, true);
   if (header.getUint32(0, true) !== HEADER.signature || start + entry.packedSize > zip.size)
@@ -85,14 +86,6 @@ async function packedBytesOf(
     size: entry.packedSize,
     read: (offset = 0, length = entry.packedSize) => zip.read(start + offset, length),
   };
-}
-
-/** fflate exposes its CRC-32 only on a file that is being added to a zip. */
-function checksumOf(bytes: Uint8Array): number {
-  const file = new ZipPassThrough('');
-  file.ondata = (): void => undefined;
-  file.push(bytes, true);
-  return file.crc;
 }
 
 /** A file inside a zip, unpacked as it is read: even a zip inside a zip takes flat memory. */

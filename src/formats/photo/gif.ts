@@ -1,4 +1,4 @@
-import { hasSignature, viewOf } from './binary';
+import { hasSignature, viewOf } from '../binary';
 import type { PhotoHeader } from './photo-header';
 
 const TRAILER = '\0;';

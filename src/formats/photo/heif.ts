@@ -1,4 +1,4 @@
-import { hasSignature, signatureAt, viewOf } from './binary';
+import { hasSignature, signatureAt, viewOf } from '../binary';
 import { largestOf, type PhotoHeader } from './photo-header';
 
 const BOX_HEADER_BYTES = 8;

@@ -1,7 +1,7 @@
 import type { Limits } from '../../domain/limits';
 import type { Size } from '../../domain/plane';
 import { Refusal } from '../../domain/refusal';
-import { hasSignature } from './binary';
+import { hasSignature } from '../binary';
 import { readGifHeader } from './gif';
 import { readHeifHeader } from './heif';
 import { readJpegHeader } from './jpeg';

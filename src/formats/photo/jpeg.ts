@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import type { Size } from '../../domain/plane';
-import { bigEndian16, hasSignature, joinBytes, viewOf } from './binary';
+import { bigEndian16, hasSignature, joinBytes, viewOf } from '../binary';
 import type { PhotoHeader } from './photo-header';
 import { srgbProfile } from './srgb-profile';
 

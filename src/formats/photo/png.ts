@@ -1,6 +1,6 @@
-import { gzipSync, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import type { Size } from '../../domain/plane';
-import { bigEndian32, joinBytes, signatureAt, viewOf } from './binary';
+import { bigEndian32, checksumOf, joinBytes, signatureAt, viewOf } from '../binary';
 import type { PhotoHeader } from './photo-header';
 
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
@@ -46,13 +46,9 @@ export function readPngHeader(bytes: Uint8Array): PhotoHeader | null {
   };
 }
 
-/** PNG's CRC-32 is the one in a gzip trailer, with its bytes the other way round. */
-const checksumOf = (bytes: Uint8Array): Uint8Array =>
-  gzipSync(bytes, { level: 0 }).slice(-8, -4).reverse();
-
 function pngChunk(name: string, body: ArrayLike<number> = []): Uint8Array {
   const named = joinBytes(strToU8(name), body);
-  return joinBytes(bigEndian32(body.length), named, checksumOf(named));
+  return joinBytes(bigEndian32(body.length), named, bigEndian32(checksumOf(named)));
 }
 
 const srgbChunk = pngChunk('sRGB', [PERCEPTUAL_INTENT]);

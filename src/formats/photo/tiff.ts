@@ -1,4 +1,4 @@
-import { hasSignature, viewOf } from './binary';
+import { hasSignature, viewOf } from '../binary';
 import { largestOf, type PhotoHeader } from './photo-header';
 
 const tags = {

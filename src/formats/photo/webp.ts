@@ -1,5 +1,5 @@
 import type { Size } from '../../domain/plane';
-import { hasSignature, signatureAt, viewOf } from './binary';
+import { hasSignature, signatureAt, viewOf } from '../binary';
 import type { PhotoHeader } from './photo-header';
 
 const RIFF_HEADER_BYTES = 8;

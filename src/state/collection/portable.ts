@@ -1,6 +1,6 @@
 import type { Preset } from '../../domain/preset';
 import { Refusal } from '../../domain/refusal';
-import type { PortablePreset } from '../../formats/mypreset/mypreset';
+import type { PortablePreset } from '../../formats/mypreset/write-mypreset';
 import type { Storage } from '../../storage/storage';
 
 /** The preset with its LUT's bytes in place of their hash. */

@@ -1,3 +1,5 @@
+import { ZipPassThrough } from 'fflate';
+
 export const viewOf = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
@@ -23,4 +25,12 @@ export function joinBytes(...parts: readonly ArrayLike<number>[]): Uint8Array {
     offset += part.length;
   }
   return joined;
+}
+
+/** The CRC-32 of zip and PNG. fflate exposes it only on a file that is being added to a zip. */
+export function checksumOf(bytes: Uint8Array): number {
+  const file = new ZipPassThrough('');
+  file.ondata = (): void => undefined;
+  file.push(bytes, true);
+  return file.crc;
 }
