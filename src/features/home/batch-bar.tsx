@@ -13,6 +13,7 @@ import { pasteAction } from '../../domain/batch-actions';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';
 import { Icon } from '../../ui/icon';
+import { Progress } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -77,7 +78,17 @@ export const BatchBar = observer(function BatchBar({ selection }: Props): ReactE
     { label: 'Export', icon: Share, onPress: act.export },
     { label: 'Delete', icon: Trash, onPress: act.delete },
   ];
-  const disabled = ids.length === 0 || library.batches.isWorking;
+  const { isWorking, progress } = library.batches;
+  if (progress) {
+    return (
+      <Progress
+        label="Changing the photos"
+        fraction={progress.fraction}
+        onCancel={progress.cancel}
+      />
+    );
+  }
+  const disabled = ids.length === 0 || isWorking;
   return (
     <View style={styles.bar}>
       {buttons.map((button) => (

@@ -55,6 +55,12 @@ const ApplyButton = observer(function ApplyButton({ matching }: Props): ReactEle
   if (matching.progress !== null) {
     return <Progress label="Matching the light" fraction={matching.progress} onCancel={goBack} />;
   }
+  const saving = library.batches.progress;
+  if (saving) {
+    return (
+      <Progress label="Saving the match" fraction={saving.fraction} onCancel={saving.cancel} />
+    );
+  }
   const apply = (): Promise<void> =>
     matching
       .apply()

@@ -1,3 +1,4 @@
+import { when } from 'mobx';
 import { expect, test } from 'vitest';
 import { exposed, libraryPhone } from '../../../test/support/library-phone';
 import { swapCube } from '../../../test/support/preset-phone';
@@ -6,6 +7,7 @@ import { cropAction, pasteAction, presetAction } from '../../domain/batch-action
 import { builtInPresets } from '../../domain/built-ins';
 import { applyPreset, setStrength } from '../../domain/recipe/applying';
 import { neutralRecipe, type Match } from '../../domain/recipe/recipe';
+import { Cancelled } from '../../domain/work';
 import { Selection } from './selection';
 
 const [preset] = builtInPresets;
@@ -29,6 +31,19 @@ test('a preset and a paste reach every selected edit, and each keeps its crop an
     effects: { grain: 33 },
   });
   expect(await phone.recipeOf(other)).toEqual(neutralRecipe);
+});
+
+test('a long batch shows its progress, and changes nothing if it is cancelled', async () => {
+  const phone = await libraryPhone();
+  const { batches } = phone.library;
+  const ids = await phone.pick(...Array.from({ length: 16 }, (_, index) => index + 1));
+  const applying = batches.apply(ids, presetAction(preset, 100));
+  await when(() => batches.progress !== null);
+  expect(batches.progress?.fraction).toBe(0.75);
+  batches.progress?.cancel();
+  await expect(applying).rejects.toThrow(Cancelled);
+  expect(await phone.recipeOf(ids[0])).toEqual(neutralRecipe);
+  expect([batches.progress, batches.last]).toEqual([null, null]);
 });
 
 test('a crop to an aspect is centered', async () => {

@@ -1,10 +1,11 @@
-import { makeObservable, observable, runInAction } from 'mobx';
+import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { takeBack, type BatchStep } from '../../domain/batch';
 import type { BatchAction } from '../../domain/batch-actions';
 import { countOf } from '../../domain/count-of';
 import type { EditSummary } from '../../domain/edit';
 import { EditUnavailable } from '../../domain/edit-fault';
 import { Refusal } from '../../domain/refusal';
+import { checkpoint, type Work } from '../../domain/work';
 import type { Database } from '../../ports/database';
 import { clearBatch, readBatchSteps, replaceBatch } from '../../storage/edits/batch-rows';
 import { readEdit, setDeletedAt, writeRecipe } from '../../storage/edits/edit-rows';
@@ -12,6 +13,9 @@ import type { Core } from '../core';
 import type { Autosave } from './autosave';
 import type { Availability } from './availability';
 import type { Edits } from './edits';
+
+/** A batch of no more edits than this is over before its progress could be read. */
+const EDITS_PER_CHECKPOINT = 12;
 
 const shareOf = (done: number, total: number): string =>
   `${done < total ? `${done} of ` : ''}${countOf(total, 'photo')}`;
@@ -27,6 +31,8 @@ async function undoStep(database: Database, step: BatchStep, now: number): Promi
 /** Changes to many edits at once. Each is one transaction, stored with what its Undo needs. */
 export class Batches {
   isWorking = false;
+  /** Set while a long batch is being applied. Cancelling it changes nothing. */
+  progress: { readonly fraction: number; readonly cancel: () => void } | null = null;
 
   constructor(
     private readonly core: Core,
@@ -36,7 +42,7 @@ export class Batches {
     /** What the last batch did, while it can be undone. */
     public last: string | null,
   ) {
-    makeObservable(this, { isWorking: observable, last: observable });
+    makeObservable(this, { isWorking: observable, progress: observableRef, last: observable });
   }
 
   /** Leaves out an edit that is damaged, or whose original is missing. */
@@ -45,10 +51,14 @@ export class Batches {
       await this.autosave.flush();
       const allowed = await this.availability.withOriginals(ids);
       const steps: BatchStep[] = [];
+      const shown = this.showingProgress();
       const label = (): string => action.describe(shareOf(steps.length, ids.length));
       await this.edits.store(async (database) => {
         const changed: EditSummary[] = [];
-        for (const id of allowed) {
+        for (const [done, id] of allowed.entries()) {
+          if (done > 0 && done % EDITS_PER_CHECKPOINT === 0) {
+            await checkpoint(shown, done / allowed.length);
+          }
           const edit = await readEdit(database, id);
           if (edit instanceof EditUnavailable) continue;
           const after = action.change(edit);
@@ -100,6 +110,15 @@ export class Batches {
     });
   }
 
+  private showingProgress(): Work {
+    const stop = new AbortController();
+    const cancel = (): void => stop.abort();
+    return {
+      signal: stop.signal,
+      onProgress: (fraction) => runInAction(() => (this.progress = { fraction, cancel })),
+    };
+  }
+
   /** `job` gives what can be undone after it. */
   private async work(job: (now: number) => Promise<string | null>): Promise<void> {
     runInAction(() => (this.isWorking = true));
@@ -107,7 +126,10 @@ export class Batches {
       const last = await job(this.core.services.clock.now());
       runInAction(() => (this.last = last));
     } finally {
-      runInAction(() => (this.isWorking = false));
+      runInAction(() => {
+        this.isWorking = false;
+        this.progress = null;
+      });
     }
   }
 }
