@@ -1,12 +1,15 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isCustom } from '../../domain/collection/custom-preset';
 import type { Preset } from '../../domain/preset';
 import { problemOf, type Problem } from '../../domain/refusal';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
 import { Waiting } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
@@ -61,6 +64,22 @@ function ExampleOf({ id, recipe, category }: Preset): ReactElement {
   );
 }
 
+function Actions({ preset }: { readonly preset: Preset }): ReactElement {
+  const { presetSharing } = useApp();
+  return (
+    <>
+      {isCustom(preset) && (
+        <IconButton
+          label="Share"
+          icon={Share}
+          onPress={() => presetSharing.shareMypreset(preset)}
+        />
+      )}
+      <FavoriteButton presetId={preset.id} />
+    </>
+  );
+}
+
 export const PresetPreviewScreen = observer(function PresetPreviewScreen({
   id,
 }: Pick<Preset, 'id'>): ReactElement {
@@ -70,7 +89,7 @@ export const PresetPreviewScreen = observer(function PresetPreviewScreen({
       title={preset?.name ?? 'Preset Preview'}
       layout="full"
       onBack={goBack}
-      actions={preset && <FavoriteButton presetId={id} />}
+      actions={preset && <Actions preset={preset} />}
     >
       {preset ? (
         <ExampleOf {...preset} />

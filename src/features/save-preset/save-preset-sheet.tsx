@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function SavePresetSheet({ editId }: Props): ReactElement {
-  const { backup, collection, library, notices } = useApp();
+  const { backup, collection, library, notices, presetSharing } = useApp();
   const copied = collection.clipboard.look ?? {};
   const offered = editId ? groups : groupsOf(copied);
   const [chosen, setChosen] = useState<readonly Group[]>(offered);
@@ -25,8 +25,9 @@ export function SavePresetSheet({ editId }: Props): ReactElement {
       detail: 'Keep your presets safe with cloud backup?',
       action: { label: 'Turn on', run: (): Promise<void> => backup.setOn(true) },
     };
+    const share = { label: 'Share', run: (): Promise<void> => presetSharing.shareMypreset(saved) };
     const message = saved.name === name.trim() ? 'Preset saved' : `Saved as “${saved.name}”`;
-    notices.show((await backup.takeOffer()) ? { message, ...offer } : { message });
+    notices.show((await backup.takeOffer()) ? { message, ...offer } : { message, action: share });
   }
 
   return (
