@@ -1,10 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { EdgeFade } from '../../ui/edge-fade';
 import { Text } from '../../ui/text';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { themedStyles } from '../../ui/theme-context';
 import { Touchable } from '../../ui/touchable';
+import { isRoomy } from './layout';
 import type { PanelProps, Tool } from './tool';
 
 interface Props extends PanelProps {
@@ -30,6 +32,7 @@ const ResetButton = observer(function ResetButton({ editor, tool }: Props): Reac
 
 export function ToolPanel({ editor, tool }: Props): ReactElement {
   const styles = useStyles();
+  const wraps = isRoomy(useWindowDimensions());
   return (
     <View role="tabpanel" style={styles.fill}>
       <View style={styles.header}>
@@ -41,8 +44,9 @@ export function ToolPanel({ editor, tool }: Props): ReactElement {
               {tool.name}
             </Text>
           )}
+          {!wraps && <EdgeFade />}
         </View>
-        {tool.Header && <View style={styles.divider} />}
+        {tool.Header && !wraps && <View style={styles.divider} />}
         <ResetButton editor={editor} tool={tool} />
       </View>
       <View style={styles.fill}>

@@ -1,13 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { presetAction, type BatchAction } from '../../domain/batch-actions';
 import { countOf } from '../../domain/count-of';
+import { croppedSize } from '../../domain/crop/geometry';
 import { NEUTRAL_SAMPLE } from '../../domain/example-names';
 import { clamp } from '../../domain/numbers';
+import { scaleSize, type Size } from '../../domain/plane';
 import type { Preset } from '../../domain/preset';
 import { applyPreset, setStrength } from '../../domain/recipe/applying';
 import { strengthParameter } from '../../domain/recipe/parameters';
 import { neutralRecipe } from '../../domain/recipe/recipe';
+import { placePicture } from '../../domain/zoom';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
 import { ModalSheet } from '../../ui/sheet';
@@ -30,6 +33,12 @@ function useSample(id: string): Sample | null {
   }, [library, id]);
   return sample;
 }
+
+/** An edit shows whole. The neutral sample just fills the box. */
+const sizeIn = (box: Size, { photo, recipe }: Sample): Size =>
+  typeof photo === 'string'
+    ? box
+    : scaleSize(placePicture(croppedSize(recipe.crop, photo.size), box), 1);
 
 interface Props {
   readonly ids: readonly string[];
@@ -62,12 +71,16 @@ export function BatchPresetSheet({ ids, onApply, onClose }: Props): ReactElement
     <ModalSheet title="Apply preset" onClose={onClose} footer={button}>
       <View
         onLayout={onLayout}
-        style={{ height: clamp(spare, HEIGHTS.leastPicture, HEIGHTS.mostPicture) }}
+        style={[styles.easel, { height: clamp(spare, HEIGHTS.leastPicture, HEIGHTS.mostPicture) }]}
       >
-        {box.width > 0 && <RecipeThumbnail photo={sample.photo} recipe={recipe} size={box} />}
+        {box.width > 0 && (
+          <RecipeThumbnail photo={sample.photo} recipe={recipe} size={sizeIn(box, sample)} />
+        )}
       </View>
       <PresetChooser sample={sample} chosen={preset} onChoose={setPreset} />
       <Slider range={strengthParameter} value={strength} onChange={setStrengthValue} />
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ easel: { alignItems: 'center', justifyContent: 'center' } });

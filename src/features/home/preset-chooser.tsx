@@ -65,7 +65,7 @@ export const PresetChooser = observer(function PresetChooser({
 
   return (
     <View style={styles.edgeToEdge}>
-      <ChipRow>
+      <ChipRow revealed={shelves.all.findIndex(({ key }) => key === open.key)}>
         {shelves.all.map((shelf) => (
           <Chip
             key={shelf.key}

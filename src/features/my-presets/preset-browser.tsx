@@ -38,7 +38,7 @@ export const PresetBrowser = observer(function PresetBrowser(): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <ChipRow>
+      <ChipRow revealed={shelves.indexOf(shelf)}>
         {shelves.map(({ key, name }) => (
           <Chip
             key={key}

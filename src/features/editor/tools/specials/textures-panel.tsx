@@ -24,6 +24,7 @@ const ROOM_FOR_TRACK = 48;
 const closeUps: Partial<Record<TextureKind, number>> = { dust: 4, filmDust: 4, paper: 4 };
 const FIRST_OPACITY = 70;
 
+const choices = [null, ...textureKinds];
 const names: Record<TextureKind, string> = {
   dust: 'Dust',
   filmDust: 'Film Dust',
@@ -94,8 +95,8 @@ export const TexturesPanel = observer(function TexturesPanel({ editor }: PanelPr
   return (
     <ScrollView onLayout={onLayout}>
       {panel.height > 0 && (
-        <PanelRow>
-          {[null, ...textureKinds].map((kind) => (
+        <PanelRow revealed={choices.indexOf(editor.settled.texture.kind)}>
+          {choices.map((kind) => (
             <TextureTile key={kind} editor={editor} kind={kind} size={size} />
           ))}
         </PanelRow>
