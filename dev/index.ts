@@ -2,7 +2,9 @@ import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
+import { freeClosedCanvases } from './browser/free-closed-canvases';
 import { openInstall } from './browser/install';
+import { scrollRowsByMouse } from './browser/mouse-scrolling';
 import { becomeOnlyTab } from './browser/only-tab';
 import { onSignal } from './browser/signals';
 import { keepCanvasesSrgb } from './browser/srgb-canvas';
@@ -15,6 +17,7 @@ function showNotice(text: string): void {
 
 async function start(): Promise<void> {
   keepCanvasesSrgb();
+  scrollRowsByMouse();
   onSignal('reinstall', () => location.assign('/'));
   await becomeOnlyTab(() => showNotice('The app is open in another tab. Close it to go on here.'));
   showNotice('Starting…');
@@ -22,6 +25,7 @@ async function start(): Promise<void> {
     openInstall(),
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
   ]);
+  freeClosedCanvases();
   // Skia's package needs CanvasKit at the moment that it is imported.
   const { createBrowserApp } = await import('./browser/app');
   registerRootComponent(createBrowserApp(install));
