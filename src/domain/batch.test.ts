@@ -3,6 +3,7 @@ import { takeBack } from './batch';
 import { builtInPresets } from './built-ins';
 import { applyPreset, setStrength, tweak } from './recipe/applying';
 import { neutralRecipe, type Recipe } from './recipe/recipe';
+import { withSelective } from './recipe/selective';
 
 const [first, second, third] = builtInPresets;
 const before = setStrength(applyPreset(neutralRecipe, first), 60);
@@ -17,6 +18,11 @@ test('an untouched edit goes back to exactly what it was', () => {
 test('a slider and a crop set since the batch stay, and a change of strength goes with its preset', () => {
   const tune = (recipe: Recipe) => cropped(tweak(recipe, { 'basic.exposure': 2 }), 0.5);
   expect(takeBack(preset, tune(setStrength(preset.after, 30)))).toEqual(tune(before));
+});
+
+test('a subject selected since the batch stays', () => {
+  const select = (recipe: Recipe) => withSelective(recipe, { maskId: 'dog', bgBlur: 40 });
+  expect(takeBack(preset, select(preset.after))).toEqual(select(before));
 });
 
 test('a preset chosen since the batch stays', () => {

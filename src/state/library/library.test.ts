@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { when } from 'mobx';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { exposed, libraryPhone, plainPhoto } from '../../../test/support/library-phone';
 import { testServices } from '../../../test/support/services';
 import { RETRY_TIME } from './autosave';
@@ -82,6 +82,20 @@ describe('changing', () => {
     for (const stops of [1, 2, 3]) phone.library.change(id, exposed(stops));
     await setImmediate();
     expect(await (await libraryPhone(phone.disk)).recipeOf(id)).toEqual(exposed(3));
+  });
+
+  test('a change made while the one before is being written is stored too', async () => {
+    const phone = await libraryPhone();
+    const [id] = await phone.pick(1);
+    const { database } = phone.services;
+    const run = database.run.bind(database);
+    vi.spyOn(database, 'run').mockImplementationOnce((...statement) => {
+      phone.library.change(id, exposed(2));
+      return run(...statement);
+    });
+    await phone.change(id, exposed(1));
+    await phone.library.saved();
+    expect(await (await libraryPhone(phone.disk)).recipeOf(id)).toEqual(exposed(2));
   });
 
   test.each(['in the background', 'after a while'])(
