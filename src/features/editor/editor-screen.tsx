@@ -8,9 +8,9 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Waiting } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
-import { EditFaultView } from '../../views/edit-fault-view';
 import { goBack } from '../../views/go-back';
 import { useOpened } from '../../views/use-opened';
+import { EditFaultView } from './edit-fault-view';
 import { Workspace } from './workspace';
 
 interface FailureProps {

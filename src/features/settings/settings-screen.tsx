@@ -14,9 +14,9 @@ import { Segmented } from '../../ui/segmented';
 import { space } from '../../ui/theme';
 import { goBack } from '../../views/go-back';
 import { PresetTransfers } from '../../views/preset-transfers';
-import { StorageSection } from '../../views/storage-section';
 import { AboutSection } from './about-section';
 import { BackupSection } from './backup-section';
+import { StorageSection } from './storage-section';
 
 const appearances = [
   { value: 'system', label: 'System' },

@@ -1,13 +1,13 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { editFaults, type EditFault } from '../domain/edit-fault';
-import { useApp } from '../state/app-context';
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
-import { Waiting } from '../ui/progress';
-import { goBack } from './go-back';
-import { findPhotos } from './picking';
+import { editFaults, type EditFault } from '../../domain/edit-fault';
+import { useApp } from '../../state/app-context';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Waiting } from '../../ui/progress';
+import { goBack } from '../../views/go-back';
+import { findPhotos } from '../../views/picking';
 
 interface Props {
   readonly editId: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { countOf } from '../domain/count-of';
-import { formatFileSize } from '../domain/file-size';
-import { bytesOf, type FileSet, type StorageUse } from '../state/library/storage-use';
-import { Banner } from '../ui/banner';
-import { Button } from '../ui/button';
-import { ModalSheet } from '../ui/sheet';
-import { Text } from '../ui/text';
+import { countOf } from '../../domain/count-of';
+import { formatFileSize } from '../../domain/file-size';
+import { bytesOf, type FileSet, type StorageUse } from '../../state/library/storage-use';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { ModalSheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
 
 interface Props {
   readonly use: StorageUse;

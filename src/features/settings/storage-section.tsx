@@ -3,8 +3,8 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { formatFileSize } from '../domain/file-size';
-import { useApp } from '../state/app-context';
+import { formatFileSize } from '../../domain/file-size';
+import { useApp } from '../../state/app-context';
 import {
   bytesOf,
   freeUpSpace,
@@ -12,14 +12,14 @@ import {
   removeCopies,
   type FileSet,
   type StorageUse,
-} from '../state/library/storage-use';
-import { ListRow } from '../ui/list-row';
-import { Progress } from '../ui/progress';
-import { Section } from '../ui/section';
-import { Text } from '../ui/text';
+} from '../../state/library/storage-use';
+import { ListRow } from '../../ui/list-row';
+import { Progress } from '../../ui/progress';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { PickProgress } from '../../views/pick-progress';
+import { findPhotos } from '../../views/picking';
 import { FreeUpSpaceSheet } from './free-up-space-sheet';
-import { PickProgress } from './pick-progress';
-import { findPhotos } from './picking';
 
 const SOME_KEPT = 'Photos that your library could not give back unchanged keep their copies.';
 
