@@ -1,3 +1,5 @@
+import { LUMA_WEIGHTS } from '../domain/srgb';
+
 /** The SkSL that every step can use. */
 export const prelude = `
   // A point of the cropped frame, from its top left. On a frame's border it lies outside.
@@ -14,7 +16,7 @@ export const prelude = `
   // The color that saturation has taken away. The mixer picks its band with it put back.
   float3 drainedColor = float3(0.0);
 
-  float luma(float3 rgb) { return dot(rgb, float3(0.2126, 0.7152, 0.0722)); }
+  float luma(float3 rgb) { return dot(rgb, float3(${LUMA_WEIGHTS.join(', ')})); }
   // The gray that looks as light as a color does. Luma makes strong colors too dark.
   float grayOf(float3 rgb) { return sqrt(luma(rgb * rgb)); }
   float brightest(float3 rgb) { return max(rgb.r, max(rgb.g, rgb.b)); }

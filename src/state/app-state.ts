@@ -6,7 +6,7 @@ import { BackupStore } from './backup/backup-store';
 import { openCollection, type Collection } from './collection/collection';
 import { PresetSharing } from './collection/preset-sharing';
 import type { Core } from './core';
-import { createEditing, type Editing } from './editing/editing';
+import { Editing } from './editing/editing';
 import { ExportStore } from './export/export-store';
 import { Importing } from './importing/importing';
 import { openLibrary, type Library } from './library/library';
@@ -44,7 +44,7 @@ export async function openApp(services: Services): Promise<AppState> {
     backup: new BackupStore(core, collection),
     presetSharing: new PresetSharing(core),
     importing: new Importing(core, collection),
-    editing: createEditing(core, library, collection),
+    editing: new Editing(core, library, collection),
     exports: new ExportStore(core, library),
   };
 }

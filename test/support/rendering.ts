@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { SkImage } from '@shopify/react-native-skia';
 import sharp from 'sharp';
 import type { ExampleName } from '../../src/domain/example-names';
@@ -15,6 +14,7 @@ import { blankPixels, imageFromPixels, pastePixels } from '../../src/engine/rast
 import { reducedImage } from '../../src/engine/reduce';
 import { Renderer } from '../../src/engine/renderer';
 import type { Scene, Source } from '../../src/engine/scene';
+import { imageOf, pixelsOf } from './libvips';
 import { skia } from './skia';
 
 export const renderer = new Renderer(skia, defaultLimits);
@@ -105,17 +105,8 @@ export const largestDifference = (a: Pixels, b: Pixels): number =>
   a.data.reduce((most, level, index) => Math.max(most, Math.abs(level - b.data[index])), 0);
 
 /** By libvips, so that the renderer is not judged by its own resampling. */
-export async function resized({ data, width, height }: Pixels, size: Size): Promise<Pixels> {
-  const picture = sharp(data, { raw: { width, height, channels: 4 } });
-  const bytes = await picture
-    .resize({ ...size, fit: 'fill' })
-    .raw()
-    .toBuffer();
-  return { ...size, data: new Uint8Array(bytes) };
-}
+export const resized = (pixels: Pixels, size: Size): Promise<Pixels> =>
+  pixelsOf(imageOf(pixels).resize({ ...size, fit: 'fill' }));
 
-export async function examplePixels(name: ExampleName, { width, height }: Size): Promise<Pixels> {
-  const photo = sharp(await readFile(`assets/examples/${name}.jpg`));
-  const data = await photo.resize(width, height).ensureAlpha().raw().toBuffer();
-  return { width, height, data: new Uint8Array(data) };
-}
+export const examplePixels = (name: ExampleName, { width, height }: Size): Promise<Pixels> =>
+  pixelsOf(sharp(`assets/examples/${name}.jpg`).resize(width, height));

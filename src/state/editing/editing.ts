@@ -74,6 +74,3 @@ export class Editing {
     return editor;
   }
 }
-
-export const createEditing = (core: Core, library: Library, collection: Collection): Editing =>
-  new Editing(core, library, collection);

@@ -10,6 +10,7 @@ import {
   sourceOf,
   spreadOf,
 } from '../../../../test/support/rendering';
+import { meanOf } from '../../../domain/numbers';
 import type { Pixels } from '../../../domain/pixels';
 import { neutralRecipe, type Curve, type Values } from '../../../domain/recipe/recipe';
 import { valuesOf } from '../../../domain/recipe/values';
@@ -17,7 +18,6 @@ import { valuesOf } from '../../../domain/recipe/values';
 const flat = (level: number) => painted(60, 40, () => level);
 const rowOf = (pixels: Pixels, y = 0) =>
   Array.from({ length: pixels.width }, (_, x) => levelsAt(pixels, x, y)[1]);
-const meanOf = (levels: number[]) => levels.reduce((sum, level) => sum + level) / levels.length;
 const line = (from: number, to: number) => [
   { x: 0, y: from },
   { x: 1, y: to },
