@@ -13,18 +13,27 @@ export interface OpenSource extends Source {
   readonly dispose: () => void;
 }
 
+type OriginalTraits = Pick<Source, 'size' | 'hasAlpha'>;
+
+/** Takes over the image. */
+export const sourceOf = (preview: SkImage, { size, hasAlpha }: OriginalTraits): OpenSource => ({
+  size,
+  hasAlpha,
+  preview,
+  dispose: () => preview.dispose(),
+});
+
 /** A source that decodes no original. Without `original`, the preview is the whole photo. */
 export async function openPreview(
   services: ImagingServices,
   bytes: Uint8Array,
-  original?: Pick<Source, 'size' | 'hasAlpha'>,
+  original?: OriginalTraits,
 ): Promise<OpenSource> {
   inspectPhoto(bytes, services.limits);
   const copy = await decodePhoto(services, bytes);
   try {
     const preview = copy.readRegion(allOf(copy.size));
-    const { size, hasAlpha } = original ?? { size: copy.size, hasAlpha: copy.hasAlphaChannel };
-    return { size, hasAlpha, preview, dispose: () => preview.dispose() };
+    return sourceOf(preview, original ?? { size: copy.size, hasAlpha: copy.hasAlphaChannel });
   } finally {
     copy.dispose();
   }

@@ -6,7 +6,7 @@ import { heicFile, rawFile } from '../../test/support/photo-headers';
 import { testServices } from '../../test/support/services';
 import { Renderer } from '../engine/renderer';
 import { decodePhoto } from './decode';
-import { openPreview } from './open-source';
+import { openPreview, type OpenSource } from './open-source';
 import { preparePhoto } from './prepare-photo';
 
 const services = testServices({ limits: { previewEdge: 48, tileEdge: 32, textureEdge: 64 } });
@@ -16,18 +16,26 @@ const converting = (converted: Uint8Array | null) => ({
   services: { ...services, codecs: { ...services.codecs, convert: async () => converted } },
 });
 
-/** The top left and the bottom right pixel of what the editor would show. */
+/** The top left and the bottom right pixel. */
+function cornersOf({ preview }: OpenSource) {
+  const data = [...preview.readPixels()!];
+  return [...data.slice(0, 3), ...data.slice(-4, -1)];
+}
+
+/** What the editor would show: `corners` has those of the picked photo, then of the reopened one. */
 async function open(bytes: Uint8Array) {
-  const photo = await preparePhoto(host, bytes);
-  const source = await openPreview(services, photo.preview, photo);
-  const data = [...source.preview.readPixels()!];
+  const { source: photo, encodePreview } = await preparePhoto(host, bytes);
+  const preview = await encodePreview();
+  const source = await openPreview(services, preview, photo);
+  const corners = [photo, source].flatMap(cornersOf);
   const previewWidth = source.preview.width();
+  photo.dispose();
   source.dispose();
-  return { ...photo, previewWidth, corners: [...data.slice(0, 3), ...data.slice(-4, -1)] };
+  return { ...photo, preview, previewWidth, corners };
 }
 
 const levelsApart = (a: number[], b: number[]) =>
-  Math.max(...a.map((level, at) => Math.abs(level - b[at])));
+  Math.max(...a.map((level, at) => Math.abs(level - b[at % b.length])));
 
 const corners = [...fourColors(0, 0), ...fourColors(1, 1)];
 
@@ -75,7 +83,7 @@ test.each([
 
 test('a one-channel photo opens as gray', async () => {
   const file = picture(8, 8, () => [90, 90, 90]).toColorspace('b-w');
-  expect((await open(await file.jpeg().toBuffer())).corners).toEqual(Array(6).fill(90));
+  expect((await open(await file.jpeg().toBuffer())).corners).toEqual(Array(12).fill(90));
 });
 
 test('a PNG’s “gamma 2.2” means sRGB, and any other gamma is obeyed', async () => {
@@ -109,7 +117,7 @@ test('a large photo gets a preview copy of the preview size', async () => {
 test('a HEIC opens through the platform’s decoder, which turns it upright', async () => {
   const converted = await picture(32, 48).jpeg().toBuffer();
   const photo = await preparePhoto(converting(converted), heicFile({ width: 48, height: 32 }));
-  expect(photo).toMatchObject({ size: { width: 32, height: 48 }, converted });
+  expect(photo).toMatchObject({ source: { size: { width: 32, height: 48 } }, converted });
 });
 
 test('a RAW opens at full size or is refused by name, never as its preview', async () => {
@@ -117,7 +125,7 @@ test('a RAW opens at full size or is refused by name, never as its preview', asy
   const [full, small] = await Promise.all(
     [picture(), picture(24, 16)].map((one) => one.jpeg().toBuffer()),
   );
-  expect((await preparePhoto(converting(full), raw)).size.width).toBe(48);
+  expect((await preparePhoto(converting(full), raw)).source.size.width).toBe(48);
   await expect(preparePhoto(converting(small), raw)).rejects.toThrow('DNG photos can’t be opened');
   await expect(preparePhoto(converting(null), raw)).rejects.toThrow('DNG photos can’t be opened');
 });

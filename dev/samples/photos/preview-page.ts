@@ -18,7 +18,7 @@ export async function exportPreviewCopy(
 ): Promise<void> {
   const bytes = await readFile(photo);
   const prepared = await preparePhoto(host, bytes);
-  const source = await openPreview(host.services, prepared.preview, prepared);
+  const source = await openPreview(host.services, await prepared.encodePreview(), prepared.source);
   const subject: ExportSubject = {
     metadata: readMetadata(bytes),
     withScene: (job) => job({ source, recipe: neutralRecipe }),

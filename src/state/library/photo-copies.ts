@@ -19,17 +19,21 @@ export class PhotoCopies {
 
   /** Refuses a file that is no photo before anything is written. */
   keep(picked: PickedPhoto): Promise<Origin & { readonly photo: StoredPhoto }> {
-    const { services, storage } = this.core;
+    const { services, storage, scenes } = this.core;
     return this.turns.run(async () => {
       const bytes = await picked.read();
-      const [hash, { size, hasAlpha, preview, converted }] = await Promise.all([
+      const [hash, prepared] = await Promise.all([
         services.identity.hash(bytes),
         preparePhoto(this.core, bytes),
       ]);
+      const { source, converted } = prepared;
+      const { size, hasAlpha } = source;
+      // The edit need not wait for a file that can be made again. Only the next photo does.
+      const writingPreview = scenes.adopt(hash, prepared);
+      void this.turns.run(() => writingPreview);
       const [installId] = await Promise.all([
         ensureInstallId(services),
         storage.files.adopt('photo', hash, picked),
-        storage.files.put('preview', hash, preview),
         converted && storage.files.put('converted', hash, converted),
       ]);
       return { photo: { hash, size, hasAlpha }, assetId: picked.assetId, installId };

@@ -35,12 +35,15 @@ async function openCopy<Value>(
 }
 
 /** A copy only saves time, so a photo still shows when there is no room for one. */
-const keepCopy = (
+export const keepCopy = (
   { storage }: SceneHost,
   kind: FileKind,
   name: string,
-  bytes: Uint8Array,
-): Promise<void> => storage.files.put(kind, name, bytes).catch(() => undefined);
+  copy: Promise<Uint8Array> | Uint8Array,
+): Promise<void> =>
+  Promise.resolve(copy)
+    .then((bytes) => storage.files.put(kind, name, bytes))
+    .catch(() => undefined);
 
 /** Opens a file that a recipe names and that nothing can stand in for. */
 async function openPart<Value>(
@@ -69,9 +72,9 @@ export async function loadSource(host: SceneHost, photo: StoredPhoto): Promise<O
   const open = (bytes: Uint8Array): Promise<OpenSource> => openPreview(host.services, bytes, photo);
   const source = await openCopy(host, 'preview', photo.hash, open);
   if (source) return source;
-  const { preview } = await preparePhoto(host, await readPhoto(host, photo));
-  await keepCopy(host, 'preview', photo.hash, preview);
-  return open(preview);
+  const prepared = await preparePhoto(host, await readPhoto(host, photo));
+  await keepCopy(host, 'preview', photo.hash, prepared.encodePreview());
+  return prepared.source;
 }
 
 export async function loadOriginal(host: SceneHost, photo: StoredPhoto): Promise<DecodedPhoto> {

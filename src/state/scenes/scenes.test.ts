@@ -16,7 +16,12 @@ async function storedPhoto() {
   const core = await openCore(services);
   const { files } = core.storage;
   const bytes = await picture().jpeg().toBuffer();
-  const photo = { ...(await preparePhoto(core, bytes)), hash: await files.add('photo', bytes) };
+  const { source, encodePreview } = await preparePhoto(core, bytes);
+  const photo = {
+    ...source,
+    preview: await encodePreview(),
+    hash: await files.add('photo', bytes),
+  };
   await files.put('preview', photo.hash, photo.preview);
   const withLut = async (title: string) => {
     const hash = await files.add('lut', writeCube(title, identityGrid(2)));
@@ -24,7 +29,11 @@ async function storedPhoto() {
   };
   const decode = vi.spyOn(services.codecs, 'decode');
   const decoded = () => decode.mock.settledResults.map(({ value }) => value as SkImage);
-  return { services, scenes: core.scenes, files, photo, withLut, decode, decoded };
+  const adopt = async () => {
+    const prepared = await preparePhoto(core, bytes);
+    return { ...prepared.source, written: core.scenes.adopt(photo.hash, prepared) };
+  };
+  return { adopt, services, scenes: core.scenes, files, photo, withLut, decode, decoded };
 }
 
 test('opening decodes the preview copy once for all leases, and never the original', async () => {
@@ -33,6 +42,32 @@ test('opening decodes the preview copy once for all leases, and never the origin
   expect(decode.mock.calls.map(([bytes]) => bytes.length)).toEqual([photo.preview.length]);
   expect(first.source).toBe(second.source);
   expect([first.source.size.width, first.source.preview.width()]).toEqual([48, 24]);
+});
+
+test('a picked photo opens before its preview copy is written, and is kept until then', async () => {
+  const { services, scenes, files, photo, adopt, decode } = await storedPhoto();
+  await files.remove('preview', photo.hash);
+  let finishEncoding = (): void => undefined;
+  vi.spyOn(services.codecs, 'encode').mockReturnValue(
+    new Promise((resolve) => (finishEncoding = () => resolve(photo.preview))),
+  );
+  const { preview, written } = await adopt();
+  expect(await scenes.use(photo, neutralRecipe, ({ source }) => source.preview)).toBe(preview);
+  expect(decode).toHaveBeenCalledOnce();
+  scenes.freeMemory();
+  expect(isFreed(preview)).toBe(false);
+  finishEncoding();
+  await written;
+  expect(await files.read('preview', photo.hash)).toEqual(photo.preview);
+  scenes.freeMemory();
+  expect(isFreed(preview)).toBe(true);
+});
+
+test('a photo that is picked again stays in memory once', async () => {
+  const { adopt } = await storedPhoto();
+  const picks = [await adopt(), await adopt()];
+  for (const { written } of picks) await written;
+  expect(picks.map(({ preview }) => isFreed(preview))).toEqual([false, true]);
 });
 
 test('an original is freed with its lease, even one released while it loads', async () => {

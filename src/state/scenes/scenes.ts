@@ -7,8 +7,16 @@ import type { LutAtlas } from '../../engine/lut-atlas';
 import type { Original, Scene, Source } from '../../engine/scene';
 import type { DecodedPhoto } from '../../imaging/decode';
 import { openPreview, type OpenSource } from '../../imaging/open-source';
+import type { PreparedPhoto } from '../../imaging/prepare-photo';
 import { examples } from './examples';
-import { loadAtlas, loadMask, loadOriginal, loadSource, type SceneHost } from './scene-files';
+import {
+  keepCopy,
+  loadAtlas,
+  loadMask,
+  loadOriginal,
+  loadSource,
+  type SceneHost,
+} from './scene-files';
 import { SceneLease } from './scene-lease';
 import { SharedCache, type Hold } from './shared-cache';
 
@@ -26,6 +34,15 @@ export class Scenes {
 
   constructor(private readonly host: SceneHost) {
     host.services.device.on('memoryWarning', () => this.freeMemory());
+  }
+
+  /** Takes over a picked photo, which opens at once. Settles when its preview copy is written. */
+  async adopt(hash: string, { source, encodePreview }: PreparedPhoto): Promise<void> {
+    const held = await this.sources.hold(hash, () => Promise.resolve(source));
+    await keepCopy(this.host, 'preview', hash, encodePreview());
+    const wasInMemory = held.value !== source;
+    if (wasInMemory) source.dispose();
+    held.release();
   }
 
   /** Decodes only the preview copy. Leases of one photo share it. */
