@@ -1,14 +1,14 @@
 import { convertLabToLch, convertRgbToLab65 } from 'culori/fn';
 import { expect, test } from 'vitest';
-import { meanOf } from '../../src/domain/numbers';
-import { skinTones } from './skin-chart';
-import { examplePixels, mapped } from '../../test/support/rendering';
 import { builtInPresets, type BuiltInPreset } from '../../src/domain/built-ins';
-import { colorAt, deltaE } from '../../src/domain/color-difference';
+import { colorAt, deltaE } from '../../src/domain/color/color-difference';
+import { mapRgb } from '../../src/domain/color/srgb';
 import { exampleNames } from '../../src/domain/example-names';
+import { meanOf } from '../../src/domain/numbers';
 import type { Rgb } from '../../src/domain/pixels';
 import { valuesOf } from '../../src/domain/recipe/values';
-import { mapRgb } from '../../src/domain/srgb';
+import { examplePixels, mapped } from '../../test/support/rendering';
+import { skinTones } from './skin-chart';
 
 const SAMPLE = { width: 9, height: 7 };
 const skin = skinTones.map((tone) => mapRgb(tone, (level) => level / 255));

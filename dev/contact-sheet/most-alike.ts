@@ -1,6 +1,6 @@
 import { parse } from 'node:path';
 import sharp from 'sharp';
-import { meanDeltaE } from '../../src/domain/color-difference';
+import { meanDeltaE } from '../../src/domain/color/color-difference';
 import { meanOf } from '../../src/domain/numbers';
 import type { Pixels } from '../../src/domain/pixels';
 import { pixelsOf } from '../../test/support/libvips';

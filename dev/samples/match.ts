@@ -1,6 +1,6 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { meanDeltaE } from '../../src/domain/color-difference';
+import { meanDeltaE } from '../../src/domain/color/color-difference';
 import { meanOf } from '../../src/domain/numbers';
 import { pngOf, relit, relitFrames, thinned } from '../../test/support/relit-frames';
 import { readPixels } from '../drive/read-pixels';

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import { builtInPresets } from '../../src/domain/built-ins';
-import { deltaE } from '../../src/domain/color-difference';
-import { gridOf } from '../../src/domain/lut-grid';
+import { deltaE } from '../../src/domain/color/color-difference';
+import { gridOf } from '../../src/domain/color/lut-grid';
+import { mapRgb } from '../../src/domain/color/srgb';
 import { meanOf, mix } from '../../src/domain/numbers';
 import { categories } from '../../src/domain/preset';
 import { pickGroups, withValues } from '../../src/domain/recipe/values';
-import { mapRgb } from '../../src/domain/srgb';
 import { withHeadlessRender } from '../render/headless-render';
 import { hasOpenColorIo, throughOpenColorIo } from './presets/opencolorio';
 import { readStrip, writeStrip } from './presets/pictures';

@@ -10,12 +10,12 @@ import {
   resized,
   sourceOf,
 } from '../../test/support/rendering';
+import { strongestEffects } from '../../test/support/strongest-effects';
 import { builtInPresets } from '../domain/built-ins';
-import { meanDeltaE } from '../domain/color-difference';
+import { meanDeltaE } from '../domain/color/color-difference';
 import { scaleSize } from '../domain/plane';
 import { applyPreset } from '../domain/recipe/applying';
 import { neutralRecipe } from '../domain/recipe/recipe';
-import { strongestEffects } from '../../test/support/strongest-effects';
 
 // A whole photo this small would be all edges, so this is one part of a larger one.
 const larger = await examplePixels('brushes', { width: 480, height: 320 });

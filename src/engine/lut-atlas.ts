@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Lut, LutTable } from '../domain/lut';
+import type { Lut, LutTable } from '../domain/color/lut';
 import type { Size } from '../domain/plane';
 import { toHalfFloat } from './half-float';
 import { CHANNELS, imageFromHalfFloats } from './raster';

@@ -1,4 +1,4 @@
-import { LUMA_WEIGHTS } from '../domain/srgb';
+import { LUMA_WEIGHTS } from '../domain/color/srgb';
 
 /** The SkSL that every step can use. */
 export const prelude = `

@@ -7,7 +7,7 @@ import {
   rendered,
   sourceOf,
 } from '../../test/support/rendering';
-import { meanDeltaE } from '../domain/color-difference';
+import { meanDeltaE } from '../domain/color/color-difference';
 import type { Pixels } from '../domain/pixels';
 import { neutralRecipe, type Recipe } from '../domain/recipe/recipe';
 

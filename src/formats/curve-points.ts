@@ -1,4 +1,4 @@
-import { curveSampler } from '../domain/curve';
+import { curveSampler } from '../domain/curves/curve';
 import { clamp, roundTo } from '../domain/numbers';
 import type { Point } from '../domain/plane';
 import { MAX_CURVE_POINTS } from '../domain/recipe/parameters';

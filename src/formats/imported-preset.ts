@@ -1,4 +1,4 @@
-import type { Lut } from '../domain/lut';
+import type { Lut } from '../domain/color/lut';
 import type { PartialLook } from '../domain/recipe/recipe';
 import type { Problem } from '../domain/refusal';
 

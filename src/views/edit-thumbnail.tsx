@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import type { EditSummary } from '../domain/edit';
+import type { EditSummary } from '../domain/library/edit';
 import { useApp } from '../state/app-context';
 import { Icon } from '../ui/icon';
 import { onPhoto } from '../ui/theme';

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { readPixels } from '../../dev/drive/read-pixels';
-import { gridOf } from '../../src/domain/lut-grid';
+import { gridOf } from '../../src/domain/color/lut-grid';
 import { writeCube } from '../../src/formats/cube/write-cube';
 import { colorAt, levelsApart, paintedPhoto } from './support/photos';
 

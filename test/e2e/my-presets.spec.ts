@@ -1,5 +1,5 @@
 import type { AppDriver } from '../../dev/drive/app-driver';
-import { gridOf } from '../../src/domain/lut-grid';
+import { gridOf } from '../../src/domain/color/lut-grid';
 import { writeCube } from '../../src/formats/cube/write-cube';
 import { colorAt, levelsApart, paintedPhoto } from './support/photos';
 import { expect, test } from './support/test';

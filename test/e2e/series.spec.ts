@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { readPixels } from '../../dev/drive/read-pixels';
-import { meanDeltaE } from '../../src/domain/color-difference';
+import { meanDeltaE } from '../../src/domain/color/color-difference';
 import { pngOf, relit, shrunk } from '../support/relit-frames';
 import { expect, test } from './support/test';
 

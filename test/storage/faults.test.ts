@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { presetAction } from '../../src/domain/batch-actions';
-import { gridOf } from '../../src/domain/lut-grid';
+import { gridOf } from '../../src/domain/color/lut-grid';
+import { presetAction } from '../../src/domain/library/batch-actions';
 import { fileFromBytes } from '../../src/domain/readable-file';
 import { Refusal } from '../../src/domain/refusal';
 import { writeCube } from '../../src/formats/cube/write-cube';

@@ -1,6 +1,6 @@
 import { strToU8, zipSync, type ZipOptions } from 'fflate';
+import { identityGrid } from '../../src/domain/color/lut-grid';
 import { defaultLimits, type Limits } from '../../src/domain/limits';
-import { identityGrid } from '../../src/domain/lut-grid';
 import { fileFromBytes } from '../../src/domain/readable-file';
 import type { FileResult } from '../../src/formats/imported-preset';
 import { readPresets } from '../../src/formats/read-presets';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { PresetDraft } from '../../src/domain/collection/custom-preset';
-import { gridOf } from '../../src/domain/lut-grid';
+import { gridOf } from '../../src/domain/color/lut-grid';
 import { fileFromBytes } from '../../src/domain/readable-file';
 import { writeCube } from '../../src/formats/cube/write-cube';
 import { readPresets } from '../../src/formats/read-presets';

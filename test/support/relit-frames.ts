@@ -1,6 +1,6 @@
 import sharp from 'sharp';
+import { toEncoded, toLinear } from '../../src/domain/color/srgb';
 import type { Pixels, Rgb } from '../../src/domain/pixels';
-import { toEncoded, toLinear } from '../../src/domain/srgb';
 import { imageOf, pixelsOf } from './libvips';
 
 /** Each frame's side, as a share of the photo's. */

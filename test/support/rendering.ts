@@ -1,9 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import sharp from 'sharp';
+import type { LutTable } from '../../src/domain/color/lut';
+import { gridOf } from '../../src/domain/color/lut-grid';
 import type { ExampleName } from '../../src/domain/example-names';
 import { defaultLimits } from '../../src/domain/limits';
-import type { LutTable } from '../../src/domain/lut';
-import { gridOf } from '../../src/domain/lut-grid';
 import type { Pixels, Rgb } from '../../src/domain/pixels';
 import type { Rect, Size } from '../../src/domain/plane';
 import { neutralRecipe, type Recipe, type Values } from '../../src/domain/recipe/recipe';

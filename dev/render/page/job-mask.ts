@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { createSubjectMasker } from '../../../modules/subject-masker';
-import { noSubject } from '../../../src/domain/no-subject';
+import { noSubject } from '../../../src/domain/masking/no-subject';
 import { Refusal } from '../../../src/domain/refusal';
 import type { Source } from '../../../src/engine/scene';
 import type { Assets } from '../../../src/ports/assets';

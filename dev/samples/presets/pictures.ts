@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { colorAt, meanDeltaE } from '../../../src/domain/color-difference';
+import { colorAt, meanDeltaE } from '../../../src/domain/color/color-difference';
 import type { Pixels, Rgb } from '../../../src/domain/pixels';
 import { readPixels } from '../../drive/read-pixels';
 

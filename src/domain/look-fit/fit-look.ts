@@ -1,9 +1,9 @@
-import { colorAt, deltaE } from '../color-difference';
-import { identityGrid, type ColorGrid } from '../lut-grid';
+import { colorAt, deltaE } from '../color/color-difference';
+import { identityGrid, type ColorGrid } from '../color/lut-grid';
+import { mapRgb } from '../color/srgb';
 import { clamp, meanOf } from '../numbers';
 import type { Rgb } from '../pixels';
 import { Refusal } from '../refusal';
-import { mapRgb } from '../srgb';
 import { checkpoint, partOf, type Work } from '../work';
 import { colorPairsOf, type PhotoPair } from './color-pairs';
 import { fitChannel, gatherEvidence } from './fit-channel';

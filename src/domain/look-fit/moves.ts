@@ -1,5 +1,5 @@
+import { luminanceOf, mapRgb } from '../color/srgb';
 import type { Rgb } from '../pixels';
-import { luminanceOf, mapRgb } from '../srgb';
 
 /** Calls `add` with the index and the height of each of a move's bumps that covers the color. */
 type Bumps = (color: Rgb, add: (index: number, height: number) => void) => void;

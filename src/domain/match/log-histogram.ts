@@ -1,5 +1,5 @@
+import { toLinear } from '../color/srgb';
 import type { Pixels } from '../pixels';
-import { toLinear } from '../srgb';
 
 /** In stops: green, red over green, and blue over green. */
 export type Shift = readonly [exposure: number, red: number, blue: number];

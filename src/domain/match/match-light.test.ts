@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { relit, relitFrames, shrunk, thinned } from '../../../test/support/relit-frames';
 import { examplePixels } from '../../../test/support/rendering';
-import { meanDeltaE } from '../color-difference';
+import { meanDeltaE } from '../color/color-difference';
 import { meanOf } from '../numbers';
 import type { Pixels } from '../pixels';
 import { LIGHT_SAMPLE_EDGE, lightOf, matchLight } from './match-light';

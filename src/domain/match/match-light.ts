@@ -1,6 +1,6 @@
+import { mapRgb, toLinear } from '../color/srgb';
 import { clamp, mix, roundTo, smoothstep } from '../numbers';
 import type { Pixels, Rgb } from '../pixels';
-import { mapRgb, toLinear } from '../srgb';
 import { mapShift, refine, search, type Alignment } from './align';
 import { logHistogramOf, type LogHistogram, type Shift } from './log-histogram';
 import { soften } from './soften';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { curveSampler } from '../curve';
+import { curveSampler } from '../curves/curve';
 import { keysOf } from '../records';
 import { applyPreset, paste, setStrength, takeOffPreset, tweak } from './applying';
 import { sliderRows } from './fields';

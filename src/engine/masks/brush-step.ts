@@ -1,4 +1,4 @@
-import type { Brush } from '../../domain/brush';
+import type { Brush } from '../../domain/masking/brush';
 import { longEdge, type Point, type Rect } from '../../domain/plane';
 import { around, texels, type Bitmap, type Step } from '../layer';
 import { footprintOf, union } from '../regions';

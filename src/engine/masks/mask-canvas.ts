@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Brush } from '../../domain/brush';
+import type { Brush } from '../../domain/masking/brush';
 import type { Pixels } from '../../domain/pixels';
 import type { Rect } from '../../domain/plane';
 import { around, bitmapOf, passOf, whole, type Bitmap, type Generated, type Step } from '../layer';

@@ -11,12 +11,12 @@ import {
   rendered,
   sourceOf,
 } from '../../../test/support/rendering';
+import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../domain/color/srgb';
 import type { Rgb } from '../../domain/pixels';
 import { basicParameters } from '../../domain/recipe/parameters';
 import { neutralRecipe, type Basic } from '../../domain/recipe/recipe';
 import { valuesOf } from '../../domain/recipe/values';
 import { keysOf, recordOf } from '../../domain/records';
-import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../domain/srgb';
 
 const ramp = Array.from({ length: 128 }, (_, step) => gray(step / 127));
 const SKIN: Rgb = [0.8, 0.62, 0.5];

@@ -1,5 +1,5 @@
+import { balanceStops, BLOWN_EXPONENT } from '../../domain/color/white-balance';
 import type { Basic } from '../../domain/recipe/recipe';
-import { balanceStops, BLOWN_EXPONENT } from '../../domain/white-balance';
 import { broadDetailStep } from '../detail';
 import { exposureIncludes, gainOf } from '../exposure';
 import { withSteps, type Step } from '../layer';

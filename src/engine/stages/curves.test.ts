@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { edited, largestDifference, painted } from '../../../test/support/rendering';
-import { curveSampler } from '../../domain/curve';
+import { curveSampler } from '../../domain/curves/curve';
 
 const levels = painted(256, 1, (x) => x);
 const steep = [

@@ -1,4 +1,4 @@
-import { curveSampler } from '../../domain/curve';
+import { curveSampler } from '../../domain/curves/curve';
 import { clamp } from '../../domain/numbers';
 import type { Curve, Look } from '../../domain/recipe/recipe';
 import { withSteps, type Input } from '../layer';

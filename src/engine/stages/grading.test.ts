@@ -1,7 +1,7 @@
 import { convertRgbToHsv } from 'culori/fn';
 import { expect, test } from 'vitest';
 import { gray, mapped } from '../../../test/support/rendering';
-import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../domain/srgb';
+import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../domain/color/srgb';
 
 const split = {
   'grading.shadows': { hue: 200, sat: 60 },

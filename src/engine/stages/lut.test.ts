@@ -11,8 +11,8 @@ import {
   tableOf,
 } from '../../../test/support/rendering';
 import { skia } from '../../../test/support/skia';
+import { mapRgb } from '../../domain/color/srgb';
 import type { Rgb } from '../../domain/pixels';
-import { mapRgb } from '../../domain/srgb';
 import { loadLut, packLut, type LutAtlas } from '../lut-atlas';
 
 const recipeAt = (amount: number) => recipeWith({ lut: { hash: 'test', amount } });

@@ -1,10 +1,10 @@
 import { convertHsvToRgb, convertRgbToHsv } from 'culori/fn';
 import { describe, expect, test } from 'vitest';
 import { chromaOf, gray, mapped } from '../../../test/support/rendering';
-import { deltaE } from '../../domain/color-difference';
+import { deltaE } from '../../domain/color/color-difference';
+import { luminanceOf } from '../../domain/color/srgb';
 import type { Rgb } from '../../domain/pixels';
 import { hueBands } from '../../domain/recipe/parameters';
-import { luminanceOf } from '../../domain/srgb';
 
 function colorOf(hue: number): Rgb {
   const { r, g, b } = convertHsvToRgb({ h: hue, s: 0.5, v: 0.7 });

@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { editFaults, type EditFault } from '../../domain/edit-fault';
+import { editFaults, type EditFault } from '../../domain/library/edit-fault';
 import { useApp } from '../../state/app-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useCallback, type ReactElement } from 'react';
-import { EditUnavailable } from '../../domain/edit-fault';
+import { EditUnavailable } from '../../domain/library/edit-fault';
 import { problemOf } from '../../domain/refusal';
 import { useApp } from '../../state/app-context';
 import type { Editable } from '../../state/editing/editor-store';

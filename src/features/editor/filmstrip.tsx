@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { EditSummary } from '../../domain/edit';
+import type { EditSummary } from '../../domain/library/edit';
 import { useApp } from '../../state/app-context';
 import { selectionProps } from '../../ui/selection';
 import { radius, space, TOUCH_TARGET } from '../../ui/theme';

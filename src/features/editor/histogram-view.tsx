@@ -7,7 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { HISTOGRAM_BINS } from '../../domain/histogram';
+import { HISTOGRAM_BINS } from '../../domain/color/histogram';
 import { curveChannels } from '../../domain/recipe/parameters';
 import type { CurveChannel } from '../../domain/recipe/recipe';
 import { recordOf } from '../../domain/records';

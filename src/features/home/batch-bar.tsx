@@ -9,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { pasteAction } from '../../domain/batch-actions';
+import { pasteAction } from '../../domain/library/batch-actions';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';
 import { Icon } from '../../ui/icon';

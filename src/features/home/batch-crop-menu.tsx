@@ -3,7 +3,7 @@ import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal'
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
-import { cropAction, type BatchAction } from '../../domain/batch-actions';
+import { cropAction, type BatchAction } from '../../domain/library/batch-actions';
 import { ActionMenu } from '../../ui/action-menu';
 
 const shapes = [

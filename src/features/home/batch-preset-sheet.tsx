@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { presetAction, type BatchAction } from '../../domain/batch-actions';
 import { countOf } from '../../domain/count-of';
 import { croppedSize } from '../../domain/crop/geometry';
 import { NEUTRAL_SAMPLE } from '../../domain/example-names';
+import { presetAction, type BatchAction } from '../../domain/library/batch-actions';
 import { clamp } from '../../domain/numbers';
 import { scaleSize, type Size } from '../../domain/plane';
 import type { Preset } from '../../domain/preset';

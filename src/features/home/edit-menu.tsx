@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { countOf } from '../../domain/count-of';
-import type { EditSummary } from '../../domain/edit';
+import type { EditSummary } from '../../domain/library/edit';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu';

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { EditSummary } from '../../domain/edit';
+import type { EditSummary } from '../../domain/library/edit';
 import type { Size } from '../../domain/plane';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';

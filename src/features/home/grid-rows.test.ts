@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { EditSummary } from '../../domain/edit';
+import type { EditSummary } from '../../domain/library/edit';
 import { TOUCH_TARGET } from '../../ui/theme';
 import { gridRowsOf, TILE_GAP } from './grid-rows';
 

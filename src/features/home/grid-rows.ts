@@ -1,7 +1,7 @@
-import type { EditSummary } from '../../domain/edit';
+import type { EditSummary } from '../../domain/library/edit';
+import type { EditGroup } from '../../domain/library/series';
 import { clamp } from '../../domain/numbers';
 import type { Size } from '../../domain/plane';
-import type { EditGroup } from '../../domain/series';
 
 export const TILE_GAP = 8;
 /** Width over height. A narrower tile has no room for its date, and a wider one swamps the rest. */

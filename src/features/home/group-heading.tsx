@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf } from '../../domain/count-of';
-import type { EditGroup } from '../../domain/series';
+import type { EditGroup } from '../../domain/library/series';
 import type { Selection } from '../../state/library/selection';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { BatchAction } from '../../domain/batch-actions';
+import type { BatchAction } from '../../domain/library/batch-actions';
 import { useApp } from '../../state/app-context';
 import type { Selection } from '../../state/library/selection';
 

@@ -1,6 +1,6 @@
+import { luminanceOf, mapRgb } from '../../domain/color/srgb';
 import { strengthParameter } from '../../domain/recipe/parameters';
 import type { Match } from '../../domain/recipe/recipe';
-import { luminanceOf, mapRgb } from '../../domain/srgb';
 
 /** In stops. A smaller change is hard to see. */
 const NOTICEABLE = 0.05;

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Edit } from '../../domain/edit';
+import type { Edit } from '../../domain/library/edit';
 import { strengthParameter } from '../../domain/recipe/parameters';
 import type { MatchStore } from '../../state/matching/match-store';
 import { PhotoCaption } from '../../ui/photo-caption';

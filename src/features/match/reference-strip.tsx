@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Edit } from '../../domain/edit';
+import type { Edit } from '../../domain/library/edit';
 import type { MatchStore } from '../../state/matching/match-store';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/theme';

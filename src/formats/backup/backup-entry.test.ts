@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { identityGrid } from '../../domain/lut-grid';
+import { identityGrid } from '../../domain/color/lut-grid';
 import { writeCube } from '../cube/write-cube';
 import { readMypreset } from '../mypreset/mypreset';
 import { readEntryHeader, writeEntry } from './backup-entry';

@@ -1,5 +1,5 @@
+import { lutOfGrid, type ColorGrid } from '../../domain/color/lut-grid';
 import { MEGABYTE } from '../../domain/limits';
-import { lutOfGrid, type ColorGrid } from '../../domain/lut-grid';
 import { strengthParameter } from '../../domain/recipe/parameters';
 import type { Work } from '../../domain/work';
 import type { ImportedLut, ImportedPreset } from '../imported-preset';

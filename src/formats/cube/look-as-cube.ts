@@ -1,4 +1,4 @@
-import { identityGrid } from '../../domain/lut-grid';
+import { identityGrid } from '../../domain/color/lut-grid';
 import type { Rgb } from '../../domain/pixels';
 import { basicParameters, effectParameters } from '../../domain/recipe/parameters';
 import { neutralRecipe, type PartialLook } from '../../domain/recipe/recipe';

@@ -7,7 +7,7 @@ import {
   presetIn,
   refusalIn,
 } from '../../../test/support/preset-files';
-import { identityGrid, lutOfGrid } from '../../domain/lut-grid';
+import { identityGrid, lutOfGrid } from '../../domain/color/lut-grid';
 import { groupsOf } from '../../domain/recipe/values';
 import { Cancelled } from '../../domain/work';
 import { lookOf } from '../imported-preset';

@@ -1,4 +1,4 @@
-import type { Lut, LutTable } from '../../domain/lut';
+import type { Lut, LutTable } from '../../domain/color/lut';
 import type { Rgb } from '../../domain/pixels';
 import type { Work } from '../../domain/work';
 import { unsupportedLut, withCommas } from '../refusals';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { bytesOf, cubeText, identityRows, presetIn } from '../../../test/support/preset-files';
+import { identityGrid } from '../../domain/color/lut-grid';
 import { MEGABYTE } from '../../domain/limits';
-import { identityGrid } from '../../domain/lut-grid';
 import { neutralRecipe } from '../../domain/recipe/recipe';
 import { cubeLossesOf, lookAsCube } from './look-as-cube';
 import { parseCube } from './parse-cube';

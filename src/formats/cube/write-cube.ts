@@ -1,5 +1,5 @@
-import type { Lut, LutTable } from '../../domain/lut';
-import { lutOfGrid, type ColorGrid } from '../../domain/lut-grid';
+import type { Lut, LutTable } from '../../domain/color/lut';
+import { lutOfGrid, type ColorGrid } from '../../domain/color/lut-grid';
 
 const DECIMALS = 5;
 

@@ -1,4 +1,4 @@
-import { curveSampler } from '../../domain/curve';
+import { curveSampler } from '../../domain/curves/curve';
 import { sumOf } from '../../domain/numbers';
 import { straightCurve } from '../../domain/recipe/recipe';
 import { curveAt, curveSetting, namedCurves } from './point-curve';

@@ -2,7 +2,7 @@ import { autorun } from 'mobx';
 import { describe, expect, test, vi } from 'vitest';
 import { openEditor } from '../../../test/support/open-editor';
 import { builtInPresets } from '../../domain/built-ins';
-import { identityGrid } from '../../domain/lut-grid';
+import { identityGrid } from '../../domain/color/lut-grid';
 import { applyPreset, paste, takeOffPreset } from '../../domain/recipe/applying';
 import { neutralRecipe } from '../../domain/recipe/recipe';
 import { groupsOf } from '../../domain/recipe/values';

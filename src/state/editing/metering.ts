@@ -1,11 +1,11 @@
-import { autoTone } from '../../domain/auto';
-import { colorAt } from '../../domain/color-difference';
-import { histogramOf, type Histogram } from '../../domain/histogram';
+import { autoTone } from '../../domain/color/auto';
+import { colorAt } from '../../domain/color/color-difference';
+import { histogramOf, type Histogram } from '../../domain/color/histogram';
+import { balanceFor } from '../../domain/color/white-balance';
 import { clamp } from '../../domain/numbers';
 import type { Pixels } from '../../domain/pixels';
 import { shrinkTo, type Point } from '../../domain/plane';
 import { neutralRecipe, type Values } from '../../domain/recipe/recipe';
-import { balanceFor } from '../../domain/white-balance';
 import type { Renderer } from '../../engine/renderer';
 import type { Scene } from '../../engine/scene';
 

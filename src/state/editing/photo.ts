@@ -1,5 +1,5 @@
-import type { StoredPhoto } from '../../domain/edit';
 import type { ExampleName } from '../../domain/example-names';
+import type { StoredPhoto } from '../../domain/library/edit';
 import type { SceneLease, Scenes } from '../scenes/scenes';
 
 /** One of the user's photos, or a bundled example. */

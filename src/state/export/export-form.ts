@@ -1,6 +1,5 @@
 import { type } from 'arktype';
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
-import type { Edit } from '../../domain/edit';
 import {
   defaultExportOptions,
   exportSize,
@@ -9,6 +8,7 @@ import {
   removesBackground,
   type ExportOptions,
 } from '../../domain/export-options';
+import type { Edit } from '../../domain/library/edit';
 import { longEdge, type Size } from '../../domain/plane';
 import { problemOf, type Problem } from '../../domain/refusal';
 import type { Scene } from '../../engine/scene';

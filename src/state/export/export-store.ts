@@ -1,6 +1,6 @@
 import { fileStem, nameGiver } from '../../domain/collection/names';
-import type { Edit, StoredPhoto } from '../../domain/edit';
 import { exportFormats, optionsInForce, type ExportOptions } from '../../domain/export-options';
+import type { Edit, StoredPhoto } from '../../domain/library/edit';
 import { Refusal } from '../../domain/refusal';
 import { SerialQueue } from '../../domain/serial-queue';
 import { checkpoint, type Work } from '../../domain/work';

@@ -1,6 +1,6 @@
+import type { Lut } from '../../domain/color/lut';
 import type { PhotoPair } from '../../domain/look-fit/color-pairs';
 import { differentPictures, fitLook } from '../../domain/look-fit/fit-look';
-import type { Lut } from '../../domain/lut';
 import type { Pixels } from '../../domain/pixels';
 import { longEdge, shrinkTo, type Size } from '../../domain/plane';
 import { strengthParameter } from '../../domain/recipe/parameters';

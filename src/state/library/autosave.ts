@@ -1,4 +1,4 @@
-import type { Edit } from '../../domain/edit';
+import type { Edit } from '../../domain/library/edit';
 import type { Recipe } from '../../domain/recipe/recipe';
 import { SerialQueue } from '../../domain/serial-queue';
 import { writeRecipe } from '../../storage/edits/edit-rows';

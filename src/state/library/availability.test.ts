@@ -1,7 +1,7 @@
 import { when } from 'mobx';
 import { describe, expect, test } from 'vitest';
 import { exposed, libraryPhone, plainPhoto } from '../../../test/support/library-phone';
-import { cropAction } from '../../domain/batch-actions';
+import { cropAction } from '../../domain/library/batch-actions';
 import { withSelective } from '../../domain/recipe/selective';
 import { bytesOf, freeUpSpace, measureStorage } from './storage-use';
 

@@ -1,6 +1,6 @@
 import { computed, makeObservable, observable, runInAction } from 'mobx';
-import type { Edit, Origin } from '../../domain/edit';
-import { EditUnavailable, type EditFault } from '../../domain/edit-fault';
+import type { Edit, Origin } from '../../domain/library/edit';
+import { EditUnavailable, type EditFault } from '../../domain/library/edit-fault';
 import { readInstallId } from '../../storage/install-id';
 import type { Core } from '../core';
 import type { Edits } from './edits';

@@ -1,9 +1,9 @@
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
-import { takeBack, type BatchStep } from '../../domain/batch';
-import type { BatchAction } from '../../domain/batch-actions';
 import { countOf } from '../../domain/count-of';
-import type { EditSummary } from '../../domain/edit';
-import { EditUnavailable } from '../../domain/edit-fault';
+import { takeBack, type BatchStep } from '../../domain/library/batch';
+import type { BatchAction } from '../../domain/library/batch-actions';
+import type { EditSummary } from '../../domain/library/edit';
+import { EditUnavailable } from '../../domain/library/edit-fault';
 import { Refusal } from '../../domain/refusal';
 import { checkpoint, type Work } from '../../domain/work';
 import type { Database } from '../../ports/database';

@@ -1,7 +1,7 @@
 import { computed, makeObservable, observable, runInAction } from 'mobx';
-import type { Edit, EditSummary } from '../../domain/edit';
-import { EditUnavailable } from '../../domain/edit-fault';
-import { groupEdits, type EditGroup } from '../../domain/series';
+import type { Edit, EditSummary } from '../../domain/library/edit';
+import { EditUnavailable } from '../../domain/library/edit-fault';
+import { groupEdits, type EditGroup } from '../../domain/library/series';
 import type { Database } from '../../ports/database';
 import { readEdit } from '../../storage/edits/edit-rows';
 import type { Storage } from '../../storage/storage';

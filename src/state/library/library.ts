@@ -1,9 +1,9 @@
 import { countOf } from '../../domain/count-of';
-import { shapeOf, type Edit, type EditSummary } from '../../domain/edit';
-import { editFaults, EditUnavailable } from '../../domain/edit-fault';
+import { shapeOf, type Edit, type EditSummary } from '../../domain/library/edit';
+import { editFaults, EditUnavailable } from '../../domain/library/edit-fault';
+import type { EditGroup } from '../../domain/library/series';
 import { neutralRecipe, type Recipe } from '../../domain/recipe/recipe';
 import type { Problem } from '../../domain/refusal';
-import type { EditGroup } from '../../domain/series';
 import type { PhotoAccess, PickedPhoto } from '../../ports/photo-library';
 import { readBatchLabel } from '../../storage/edits/batch-rows';
 import { insertEdits, listEdits, setDeletedAt } from '../../storage/edits/edit-rows';

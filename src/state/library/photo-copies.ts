@@ -1,4 +1,4 @@
-import type { EditSummary, Origin, StoredPhoto } from '../../domain/edit';
+import type { EditSummary, Origin, StoredPhoto } from '../../domain/library/edit';
 import { SerialQueue } from '../../domain/serial-queue';
 import { preparePhoto } from '../../imaging/prepare-photo';
 import type { PickedPhoto } from '../../ports/photo-library';

@@ -1,5 +1,5 @@
 import { action, computed, makeObservable, observable } from 'mobx';
-import type { EditSummary } from '../../domain/edit';
+import type { EditSummary } from '../../domain/library/edit';
 import type { Library } from './library';
 
 /** The edits that a batch will act on. */

@@ -1,4 +1,4 @@
-import type { EditSummary } from '../../domain/edit';
+import type { EditSummary } from '../../domain/library/edit';
 import { checkpoint, type Work } from '../../domain/work';
 import type { FileKind, StoredFile } from '../../storage/file-store';
 import type { Core } from '../core';

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { exposed, libraryPhone, type LibraryPhone } from '../../../test/support/library-phone';
 import { swapCube } from '../../../test/support/preset-phone';
-import { cropAction } from '../../domain/batch-actions';
+import { cropAction } from '../../domain/library/batch-actions';
 
 async function thumbnailOf({ library, storage }: LibraryPhone, id: string) {
   await library.thumbnails.refresh(id);

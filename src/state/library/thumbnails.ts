@@ -1,6 +1,6 @@
 import { observable, runInAction } from 'mobx';
-import type { Edit, EditSummary } from '../../domain/edit';
-import { EditUnavailable } from '../../domain/edit-fault';
+import type { Edit, EditSummary } from '../../domain/library/edit';
+import { EditUnavailable } from '../../domain/library/edit-fault';
 import { shrinkTo } from '../../domain/plane';
 import { problemOf, type Problem } from '../../domain/refusal';
 import { isSeeThrough } from '../../domain/see-through';

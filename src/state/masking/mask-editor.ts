@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { action, makeObservable, observableRef, when } from 'mobx';
-import type { Brush } from '../../domain/brush';
+import type { Brush } from '../../domain/masking/brush';
 import { distance, type Point } from '../../domain/plane';
 import { clearMask } from '../../domain/recipe/selective';
 import { SerialQueue } from '../../domain/serial-queue';

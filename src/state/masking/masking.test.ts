@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { testServices } from '../../../test/support/services';
-import { defaultBrush, type Brush } from '../../domain/brush';
-import { noSubject } from '../../domain/no-subject';
+import { defaultBrush, type Brush } from '../../domain/masking/brush';
+import { noSubject } from '../../domain/masking/no-subject';
 import type { SubjectMasker } from '../../ports/subject-masker';
 import { openApp } from '../app-state';
 import { MaskEditor } from './mask-editor';

@@ -1,5 +1,5 @@
 import { makeAutoObservable } from 'mobx';
-import { noSubject } from '../../domain/no-subject';
+import { noSubject } from '../../domain/masking/no-subject';
 import type { Selective } from '../../domain/recipe/recipe';
 import { checkpoint, type Work } from '../../domain/work';
 import { renderInForeground } from '../../imaging/in-foreground';

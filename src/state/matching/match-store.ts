@@ -1,6 +1,6 @@
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import { matchAction } from '../../domain/batch-actions';
-import type { Edit } from '../../domain/edit';
+import { matchAction } from '../../domain/library/batch-actions';
+import type { Edit } from '../../domain/library/edit';
 import { matchLight, type Light } from '../../domain/match/match-light';
 import type { Rgb } from '../../domain/pixels';
 import { strengthParameter } from '../../domain/recipe/parameters';

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { StoredPhoto } from '../../domain/edit';
-import { EditUnavailable } from '../../domain/edit-fault';
+import type { StoredPhoto } from '../../domain/library/edit';
+import { EditUnavailable } from '../../domain/library/edit-fault';
 import { Refusal } from '../../domain/refusal';
 import { loadLut, packLut, type LutAtlas } from '../../engine/lut-atlas';
 import { parseCube } from '../../formats/cube/parse-cube';

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { expect, test, vi } from 'vitest';
 import { picture } from '../../../test/support/photo-files';
 import { testServices } from '../../../test/support/services';
-import { identityGrid } from '../../domain/lut-grid';
+import { identityGrid } from '../../domain/color/lut-grid';
 import { neutralRecipe } from '../../domain/recipe/recipe';
 import { writeCube } from '../../formats/cube/write-cube';
 import { preparePhoto } from '../../imaging/prepare-photo';

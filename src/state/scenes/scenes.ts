@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { StoredPhoto } from '../../domain/edit';
 import type { ExampleName } from '../../domain/example-names';
+import type { StoredPhoto } from '../../domain/library/edit';
 import { longEdge } from '../../domain/plane';
 import type { Recipe } from '../../domain/recipe/recipe';
 import type { LutAtlas } from '../../engine/lut-atlas';

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { BATCH_UNDO_TIME, type BatchStep } from '../../domain/batch';
+import { BATCH_UNDO_TIME, type BatchStep } from '../../domain/library/batch';
 import type { Database, Row } from '../../ports/database';
 import { insertRows } from '../insert-rows';
 import { storedRecipe } from './edit-schema';

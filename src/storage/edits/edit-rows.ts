@@ -1,5 +1,5 @@
-import { shapeOf, type Edit, type EditSummary, type Origin } from '../../domain/edit';
-import { EditUnavailable } from '../../domain/edit-fault';
+import { shapeOf, type Edit, type EditSummary, type Origin } from '../../domain/library/edit';
+import { EditUnavailable } from '../../domain/library/edit-fault';
 import type { Database, SqlValue } from '../../ports/database';
 import { insertRows } from '../insert-rows';
 import { columnValuesOf, editColumns, editOf, summaryOf } from './edit-schema';

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { Edit, EditSummary } from '../../domain/edit';
+import type { Edit, EditSummary } from '../../domain/library/edit';
 import { recipeSchema } from '../../domain/recipe/schema';
 import type { Row, SqlValue } from '../../ports/database';
 

@@ -1,7 +1,7 @@
-import { gridOf, type ColorGrid } from '../../../domain/lut-grid';
+import { gridOf, type ColorGrid } from '../../../domain/color/lut-grid';
+import { luminanceOf, mapRgb } from '../../../domain/color/srgb';
 import { mix, smoothstep } from '../../../domain/numbers';
 import type { Rgb } from '../../../domain/pixels';
-import { luminanceOf, mapRgb } from '../../../domain/srgb';
 import { amountAt, type Settings } from '../settings';
 import { fromWorkingSpace, toWorkingSpace } from './working-space';
 

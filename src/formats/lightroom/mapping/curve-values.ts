@@ -1,5 +1,5 @@
+import { mapRgb, toLinear } from '../../../domain/color/srgb';
 import { straightCurve, type Curve, type Values } from '../../../domain/recipe/recipe';
-import { mapRgb, toLinear } from '../../../domain/srgb';
 import { curveAlong } from '../../curve-points';
 import { curveAt, lightroomSpline, namedCurves } from '../point-curve';
 import { amountAt, keysLike, textAt, type Settings } from '../settings';

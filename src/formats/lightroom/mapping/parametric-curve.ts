@@ -1,4 +1,4 @@
-import { curveSampler } from '../../../domain/curve';
+import { curveSampler } from '../../../domain/curves/curve';
 import { clamp } from '../../../domain/numbers';
 import { straightCurve } from '../../../domain/recipe/recipe';
 import { curveThrough, type ToneMap } from '../../curve-points';

@@ -1,4 +1,5 @@
 import { convertRgbToHsv } from 'culori/fn';
+import { onSlider } from '../../../domain/color/white-balance';
 import { mix, sumOf } from '../../../domain/numbers';
 import { sliderRows, type SliderPath } from '../../../domain/recipe/fields';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../../../domain/recipe/parameters';
 import type { Tint, Values } from '../../../domain/recipe/recipe';
 import { keysOf } from '../../../domain/records';
-import { onSlider } from '../../../domain/white-balance';
 import { numberAt, type Settings } from '../settings';
 import { isMonochrome } from '../settings-in-force';
 import { castOfHue } from './working-space';

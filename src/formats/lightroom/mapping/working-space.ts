@@ -1,8 +1,8 @@
 import { convertHsvToRgb } from 'culori/fn';
+import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../../domain/color/srgb';
 import { invert, type Matrix } from '../../../domain/matrix';
 import { clamp } from '../../../domain/numbers';
 import type { Rgb } from '../../../domain/pixels';
-import { luminanceOf, mapRgb, toEncoded, toLinear } from '../../../domain/srgb';
 
 /** Linear sRGB to linear ProPhoto RGB, adapted from D65 to D50 so that gray stays gray. */
 const TO_PROPHOTO: Matrix = [

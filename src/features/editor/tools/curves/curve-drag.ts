@@ -1,4 +1,9 @@
-import { addPoint, isRemovable, movePoint, removePoint } from '../../../../domain/curve-editing';
+import {
+  addPoint,
+  isRemovable,
+  movePoint,
+  removePoint,
+} from '../../../../domain/curves/curve-editing';
 import { invert, mapPoint, placing, type Matrix } from '../../../../domain/matrix';
 import {
   nearestWithin,

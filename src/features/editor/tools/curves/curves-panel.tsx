@@ -4,8 +4,13 @@ import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { curveSampler } from '../../../../domain/curve';
-import { addPoint, isRemovable, removePoint, roomiestSpot } from '../../../../domain/curve-editing';
+import { curveSampler } from '../../../../domain/curves/curve';
+import {
+  addPoint,
+  isRemovable,
+  removePoint,
+  roomiestSpot,
+} from '../../../../domain/curves/curve-editing';
 import { curveChannels } from '../../../../domain/recipe/parameters';
 import { straightCurve, type Curve } from '../../../../domain/recipe/recipe';
 import { oneValue } from '../../../../domain/recipe/values';

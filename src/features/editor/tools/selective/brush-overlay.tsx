@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radiusOnScreen } from '../../../../domain/brush';
 import { frameToSource } from '../../../../domain/crop/geometry';
+import { radiusOnScreen } from '../../../../domain/masking/brush';
 import { chain, invert, mapPoint, placing, scaling } from '../../../../domain/matrix';
 import { distance, longEdge, type Point } from '../../../../domain/plane';
 import { onPhoto, radius as corners } from '../../../../ui/theme';

@@ -5,7 +5,7 @@ import { action } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { brushParameters } from '../../../../domain/brush';
+import { brushParameters } from '../../../../domain/masking/brush';
 import { keysOf } from '../../../../domain/records';
 import { Chip } from '../../../../ui/chip';
 import { Slider } from '../../../../ui/slider';

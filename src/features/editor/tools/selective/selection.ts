@@ -1,5 +1,5 @@
 import { observable } from 'mobx';
-import { defaultBrush } from '../../../../domain/brush';
+import { defaultBrush } from '../../../../domain/masking/brush';
 import { MaskEditor } from '../../../../state/masking/mask-editor';
 import { SubjectDetection } from '../../../../state/masking/subject-detection';
 import { perEditor } from '../../tool';

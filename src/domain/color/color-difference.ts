@@ -1,5 +1,5 @@
 import { convertRgbToLab65, differenceCiede2000, type Lab65 } from 'culori/fn';
-import type { Pixels, Rgb } from './pixels';
+import type { Pixels, Rgb } from '../pixels';
 
 const ciede2000 = differenceCiede2000();
 

@@ -1,7 +1,7 @@
-import type { Pixels } from './pixels';
-import { curveChannels } from './recipe/parameters';
-import type { CurveChannel } from './recipe/recipe';
-import { recordOf } from './records';
+import type { Pixels } from '../pixels';
+import { curveChannels } from '../recipe/parameters';
+import type { CurveChannel } from '../recipe/recipe';
+import { recordOf } from '../records';
 import { luminanceOf } from './srgb';
 
 export const HISTOGRAM_BINS = 64;

@@ -1,4 +1,4 @@
-import type { Problem } from './refusal';
+import type { Problem } from '../refusal';
 
 export const noSubject: Problem = {
   message: 'No subject found — use touch selection',

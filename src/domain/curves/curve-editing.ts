@@ -1,7 +1,7 @@
-import { clamp } from './numbers';
-import type { Point } from './plane';
-import { MAX_CURVE_POINTS } from './recipe/parameters';
-import type { Curve } from './recipe/recipe';
+import { clamp } from '../numbers';
+import type { Point } from '../plane';
+import { MAX_CURVE_POINTS } from '../recipe/parameters';
+import type { Curve } from '../recipe/recipe';
 
 /** How close in x a point may be brought to its neighbor. */
 const GAP = 0.02;

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { straightCurve, type Curve } from '../recipe/recipe';
+import { partialLookSchema } from '../recipe/schema';
 import { curveSampler } from './curve';
 import { addPoint, movePoint, removePoint, roomiestSpot } from './curve-editing';
-import { straightCurve, type Curve } from './recipe/recipe';
-import { partialLookSchema } from './recipe/schema';
 
 const coordinate = fc.integer({ min: -20, max: 120 }).map((value) => value / 100);
 const point = fc.record({ x: coordinate, y: coordinate });

@@ -1,10 +1,10 @@
+import { clamp } from '../numbers';
+import type { Pixels, Rgb } from '../pixels';
+import { basicParameters } from '../recipe/parameters';
+import type { Basic, Values } from '../recipe/recipe';
+import { valuesOf } from '../recipe/values';
+import { keysOf, recordOf } from '../records';
 import { colorAt } from './color-difference';
-import { clamp } from './numbers';
-import type { Pixels, Rgb } from './pixels';
-import { basicParameters } from './recipe/parameters';
-import type { Basic, Values } from './recipe/recipe';
-import { valuesOf } from './recipe/values';
-import { keysOf, recordOf } from './records';
 import { luminanceOf, toEncoded, toLinear } from './srgb';
 import { onSlider } from './white-balance';
 

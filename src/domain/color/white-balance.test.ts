@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { chromaOf, mapped } from '../../test/support/rendering';
-import type { Rgb } from './pixels';
+import { chromaOf, mapped } from '../../../test/support/rendering';
+import type { Rgb } from '../pixels';
 import { balanceFor } from './white-balance';
 
 test('the eyedropper’s sliders turn the color that it read gray', () => {

@@ -1,5 +1,5 @@
+import type { Rgb } from '../pixels';
 import type { Lut } from './lut';
-import type { Rgb } from './pixels';
 
 /** Colors at the nodes of an even grid over 0…1, `size`³ of them, with red changing fastest. */
 export interface ColorGrid {

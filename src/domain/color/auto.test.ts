@@ -1,8 +1,14 @@
 import { expect, test } from 'vitest';
-import { edited, examplePixels, levelsAt, painted, spreadOf } from '../../test/support/rendering';
+import {
+  edited,
+  examplePixels,
+  levelsAt,
+  painted,
+  spreadOf,
+} from '../../../test/support/rendering';
+import { sliderRows, type SliderPath } from '../recipe/fields';
 import { autoTone } from './auto';
 import { meanDeltaE } from './color-difference';
-import { sliderRows, type SliderPath } from './recipe/fields';
 
 const photo = await examplePixels('mountains', { width: 60, height: 40 });
 

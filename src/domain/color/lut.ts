@@ -1,4 +1,4 @@
-import type { Rgb } from './pixels';
+import type { Rgb } from '../pixels';
 
 /** Rows of red, green and blue outputs for inputs spread evenly from `min` to `max`. */
 export interface LutTable {

@@ -1,6 +1,6 @@
-import { croppedSize } from './crop/geometry';
-import type { Size } from './plane';
-import type { Recipe } from './recipe/recipe';
+import { croppedSize } from '../crop/geometry';
+import type { Size } from '../plane';
+import type { Recipe } from '../recipe/recipe';
 
 /** A picked photo, which any number of edits can share. */
 export interface StoredPhoto {

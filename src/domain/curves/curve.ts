@@ -1,4 +1,4 @@
-import type { Curve } from './recipe/recipe';
+import type { Curve } from '../recipe/recipe';
 
 /** Slopes at the points: a weighted harmonic mean of the chords, and flat at a peak or a dip. */
 function slopesOf(curve: Curve): number[] {

@@ -1,7 +1,7 @@
-import { clamp, mix, roundTo } from './numbers';
-import type { Rgb } from './pixels';
-import { basicParameters, type Parameter } from './recipe/parameters';
-import type { Basic, Values } from './recipe/recipe';
+import { clamp, mix, roundTo } from '../numbers';
+import type { Rgb } from '../pixels';
+import { basicParameters, type Parameter } from '../recipe/parameters';
+import type { Basic, Values } from '../recipe/recipe';
 import { luminanceOf, mapRgb, toLinear } from './srgb';
 
 /** Stops of red over blue for each step of Temperature. */

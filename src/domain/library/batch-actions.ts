@@ -1,8 +1,8 @@
-import { cropToAspect } from './crop/aspect';
+import { cropToAspect } from '../crop/aspect';
+import type { Preset } from '../preset';
+import { applyPreset, paste, setStrength } from '../recipe/applying';
+import type { Match, PartialLook, Recipe } from '../recipe/recipe';
 import type { Edit } from './edit';
-import type { Preset } from './preset';
-import { applyPreset, paste, setStrength } from './recipe/applying';
-import type { Match, PartialLook, Recipe } from './recipe/recipe';
 
 /** Something to do to many edits at once. */
 export interface BatchAction {

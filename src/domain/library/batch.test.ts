@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
+import { builtInPresets } from '../built-ins';
+import { applyPreset, setStrength, tweak } from '../recipe/applying';
+import { neutralRecipe, type Recipe } from '../recipe/recipe';
+import { withSelective } from '../recipe/selective';
 import { takeBack } from './batch';
-import { builtInPresets } from './built-ins';
-import { applyPreset, setStrength, tweak } from './recipe/applying';
-import { neutralRecipe, type Recipe } from './recipe/recipe';
-import { withSelective } from './recipe/selective';
 
 const [first, second, third] = builtInPresets;
 const before = setStrength(applyPreset(neutralRecipe, first), 60);

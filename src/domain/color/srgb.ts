@@ -1,4 +1,4 @@
-import type { Rgb } from './pixels';
+import type { Rgb } from '../pixels';
 
 /** From an sRGB value in 0…1 to linear light. */
 export const toLinear = (value: number): number =>

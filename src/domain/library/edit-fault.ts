@@ -1,4 +1,4 @@
-import { Refusal, type Problem } from './refusal';
+import { Refusal, type Problem } from '../refusal';
 
 export const editFaults = {
   deleted: { message: 'Edit not found', detail: 'It has been deleted.' },
