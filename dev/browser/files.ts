@@ -7,8 +7,6 @@ import { currentSwitches } from './server';
 /** Where one of the app's paths lies in the data folder. */
 export type Locate = (path: FilePath) => string;
 
-export const fileNameOf = (path: FilePath): string => path.slice(path.lastIndexOf('/') + 1);
-
 async function ifRoom(write: () => Promise<void>): Promise<void> {
   if ((await currentSwitches()).disk === 'full') throw new DiskFull();
   await write();

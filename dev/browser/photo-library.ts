@@ -1,9 +1,10 @@
+import { fileNameOf } from '../../src/formats/file-name';
 import { identity } from '../../src/platform/identity';
 import type { PhotoAccess, PhotoLibrary, PickedPhoto } from '../../src/ports/photo-library';
 import { folders, STAND_INS } from '../protocol';
 import { dataFolder } from './data-folder';
 import { chooseFiles, toPickedFile } from './file-chooser';
-import { fileNameOf, type Locate } from './files';
+import type { Locate } from './files';
 import { currentSwitches, post } from './server';
 
 const access = async (): Promise<PhotoAccess> => (await currentSwitches()).access;

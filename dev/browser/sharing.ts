@@ -1,7 +1,8 @@
+import { fileNameOf } from '../../src/formats/file-name';
 import type { Sharing } from '../../src/ports/sharing';
 import { dataUrl, folders } from '../protocol';
 import { dataFolder } from './data-folder';
-import { fileNameOf, type Locate } from './files';
+import type { Locate } from './files';
 
 /** In place of the share sheet: a copy in `shared/`, and a download of it. */
 export const downloadSharing = (locate: Locate): Sharing => ({

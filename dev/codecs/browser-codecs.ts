@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { MEGABYTE } from '../../src/domain/limits';
+import { MEGABYTE } from '../../src/domain/units';
 import { ImageFormat, type SkiaApi } from '../../src/engine/skia';
 import type { Codecs } from '../../src/ports/codecs';
 import { heicToJpeg } from './heic';

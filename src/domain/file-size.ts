@@ -1,7 +1,4 @@
-import { MEGABYTE } from './limits';
-
-const KILOBYTE = 1024;
-const GIGABYTE = 1024 * MEGABYTE;
+import { GIGABYTE, KILOBYTE, MEGABYTE } from './units';
 
 export function formatFileSize(bytes: number): string {
   if (bytes >= GIGABYTE) return `${(bytes / GIGABYTE).toFixed(1)} GB`;

@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+import { GIGABYTE, MEGABYTE } from './units';
 
 export const defaultLimits = {
   /** Pixels on a side. No Skia call gives the GPU's own limit, and every phone takes this much. */
@@ -13,7 +13,7 @@ export const defaultLimits = {
   presetBytes: 32 * MEGABYTE,
   dngBytes: 128 * MEGABYTE,
   zipPresets: 5_000,
-  zipUnpackedBytes: 4096 * MEGABYTE,
+  zipUnpackedBytes: 4 * GIGABYTE,
   /** Levels of zip inside the zip that the user picked. */
   zipDepth: 2,
 };

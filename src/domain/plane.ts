@@ -14,6 +14,8 @@ export const longEdge = (size: Size): number => Math.max(size.width, size.height
 
 export const shortEdge = (size: Size): number => Math.min(size.width, size.height);
 
+export const areaOf = (size: Size): number => size.width * size.height;
+
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 /** Whole pixels, and never fewer than one. */

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { MEGABYTE } from '../domain/limits';
 import type { Rect } from '../domain/plane';
+import { MEGABYTE } from '../domain/units';
 import { inputsOf, type Layer, type Pass } from './layer';
 import { CHANNELS } from './raster';
 import { contains } from './regions';

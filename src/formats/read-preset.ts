@@ -1,7 +1,8 @@
 import { strFromU8 } from 'fflate';
-import { MEGABYTE, type Limits } from '../domain/limits';
+import type { Limits } from '../domain/limits';
 import type { ReadableFile } from '../domain/readable-file';
 import { problemOf, Refusal } from '../domain/refusal';
+import { MEGABYTE } from '../domain/units';
 import { Cancelled, type Work } from '../domain/work';
 import { stemOf } from './file-name';
 import type { ImportedPreset, ReadFile, RefusedFile } from './imported-preset';

@@ -16,8 +16,9 @@ import {
   xmpText,
   zipOf,
 } from '../../test/support/preset-files';
-import { defaultLimits, MEGABYTE } from '../domain/limits';
+import { defaultLimits } from '../domain/limits';
 import { partialLookSchema } from '../domain/recipe/schema';
+import { MEGABYTE } from '../domain/units';
 import { readMypreset } from './mypreset/mypreset';
 import { writeMypreset } from './mypreset/write-mypreset';
 import { readPresets } from './read-presets';

@@ -1,5 +1,5 @@
+import { areaOf } from '../domain/plane';
 import { inspectPhoto, unsupportedFormat } from '../formats/photo/inspect-photo';
-import { areaOf } from '../formats/photo/photo-header';
 import type { ImagingServices } from './host';
 
 const SKIA_FORMATS = ['JPEG', 'PNG', 'WebP', 'GIF'];

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { excludeFromDeviceBackups } from '../../modules/file-access';
-import { MEGABYTE } from '../domain/limits';
 import { DiskFull } from '../domain/refusal';
+import { MEGABYTE } from '../domain/units';
 import type { FilePath, Files } from '../ports/files';
 import { inScratchFolder } from './scratch';
 import { writeFile, type Pieces } from './write-file';

@@ -1,5 +1,5 @@
 import { FileMode, type File } from 'expo-file-system';
-import { MEGABYTE } from '../domain/limits';
+import { MEGABYTE } from '../domain/units';
 import { checkpoint } from '../domain/work';
 
 /** The library's writes block the JS thread, so touches get a turn after this much. */

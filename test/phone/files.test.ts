@@ -1,7 +1,7 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { Directory, File, Paths } from 'expo-file-system';
-import { MEGABYTE } from '../../src/domain/limits';
 import { DiskFull } from '../../src/domain/refusal';
+import { MEGABYTE } from '../../src/domain/units';
 import { files } from '../../src/platform/files';
 import { pickedFile } from '../../src/platform/picked-file';
 import { bytesOf, leaveFile, textOf } from './support/disk';

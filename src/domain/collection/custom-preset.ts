@@ -1,8 +1,8 @@
 import { lineageOf, type EntryHeader } from '../backup/revision';
 import type { Preset } from '../preset';
 import type { PartialLook } from '../recipe/recipe';
+import { DAY } from '../units';
 
-const DAY = 24 * 60 * 60 * 1000;
 export const DAYS_IN_RECENTLY_DELETED = 30;
 export const TIME_IN_RECENTLY_DELETED = DAYS_IN_RECENTLY_DELETED * DAY;
 

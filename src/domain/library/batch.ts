@@ -1,9 +1,10 @@
 import { setStrength, tweak } from '../recipe/applying';
 import type { Recipe, Values } from '../recipe/recipe';
 import { valueAt, valuesOf, valuesWhere } from '../recipe/values';
+import { DAY } from '../units';
 
 /** Milliseconds for which the last batch can be undone: a week. */
-export const BATCH_UNDO_TIME = 7 * 24 * 60 * 60 * 1000;
+export const BATCH_UNDO_TIME = 7 * DAY;
 
 export interface RecipeChange {
   readonly before: Recipe;

@@ -1,6 +1,6 @@
 import { lutOfGrid, type ColorGrid } from '../../domain/color/lut-grid';
-import { MEGABYTE } from '../../domain/limits';
 import { strengthParameter } from '../../domain/recipe/parameters';
+import { MEGABYTE } from '../../domain/units';
 import type { Work } from '../../domain/work';
 import type { ImportedLut, ImportedPreset } from '../imported-preset';
 import type { Origin, PresetFormat } from '../preset-format';

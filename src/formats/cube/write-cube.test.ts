@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { bytesOf, cubeText, identityRows, presetIn } from '../../../test/support/preset-files';
 import { identityGrid } from '../../domain/color/lut-grid';
-import { MEGABYTE } from '../../domain/limits';
 import { neutralRecipe } from '../../domain/recipe/recipe';
+import { MEGABYTE } from '../../domain/units';
 import { cubeLossesOf, lookAsCube } from './look-as-cube';
 import { parseCube } from './parse-cube';
 import { writeCube } from './write-cube';

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { parse, type Chunk, type Expression, type TableConstructorExpression } from 'luaparse';
-import { MEGABYTE } from '../../domain/limits';
+import { MEGABYTE } from '../../domain/units';
 import { invalidPreset, nothingToImport, quote } from '../refusals';
 import { DEEPEST_SETTING, groupAt, textAt, type Setting, type Settings } from './settings';
 

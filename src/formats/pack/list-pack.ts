@@ -1,5 +1,6 @@
-import { MEGABYTE, type Limits } from '../../domain/limits';
+import type { Limits } from '../../domain/limits';
 import type { ReadableFile } from '../../domain/readable-file';
+import { GIGABYTE, MEGABYTE } from '../../domain/units';
 import { extensionOf, partsOf } from '../file-name';
 import type { FileResult } from '../imported-preset';
 import type { PresetFormat } from '../preset-format';
@@ -8,8 +9,6 @@ import { headOf, refusalOf } from '../read-preset';
 import { unsupportedZip, withCommas } from '../refusals';
 import { damagedZip, listZip, type ZipEntry } from './zip-directory';
 import { zippedFile } from './zipped-file';
-
-const GIGABYTE = 1024 * MEGABYTE;
 
 export interface PackFile {
   /** From the top of the pack, through any zips inside it. */

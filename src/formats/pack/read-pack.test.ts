@@ -10,8 +10,9 @@ import {
   xmpText,
   zipOf,
 } from '../../../test/support/preset-files';
-import { defaultLimits, MEGABYTE } from '../../domain/limits';
+import { defaultLimits } from '../../domain/limits';
 import { fileFromBytes } from '../../domain/readable-file';
+import { MEGABYTE } from '../../domain/units';
 import type { FileResult } from '../imported-preset';
 import { readPresets } from '../read-presets';
 

@@ -1,5 +1,6 @@
 import type { ReadableFile } from '../../domain/readable-file';
 import type { Refusal } from '../../domain/refusal';
+import { MEGABYTE } from '../../domain/units';
 import { viewOf } from '../binary';
 import { unsupportedZip } from '../refusals';
 
@@ -22,7 +23,7 @@ const ZIP64_FIELD = 1;
 /** In place of a size or an offset: the real one is in the entry's Zip64 field. */
 const OVERFLOWED = 0xffffffff;
 /** Room for some 50,000 files, which takes under a second to list on a phone. */
-const LONGEST_DIRECTORY = 6 * 1024 * 1024;
+const LONGEST_DIRECTORY = 6 * MEGABYTE;
 
 export const damagedZip = (): Refusal =>
   unsupportedZip('It is damaged or incomplete. Download it again.');

@@ -1,11 +1,11 @@
 import type { Limits } from '../../domain/limits';
-import type { Size } from '../../domain/plane';
+import { areaOf, type Size } from '../../domain/plane';
 import { Refusal } from '../../domain/refusal';
 import { hasSignature } from '../binary';
 import { readGifHeader } from './gif';
 import { readHeifHeader } from './heif';
 import { readJpegHeader } from './jpeg';
-import { areaOf, type HeaderReader, type PhotoHeader } from './photo-header';
+import type { HeaderReader, PhotoHeader } from './photo-header';
 import { readPngHeader } from './png';
 import { readTiffHeader } from './tiff';
 import { readWebpHeader } from './webp';

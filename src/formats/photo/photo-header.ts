@@ -1,4 +1,4 @@
-import type { Size } from '../../domain/plane';
+import { areaOf, type Size } from '../../domain/plane';
 
 /** What a photo's bytes say before any pixel is decoded. */
 export interface PhotoHeader {
@@ -12,8 +12,6 @@ export interface PhotoHeader {
 
 /** Null for another format's bytes. Throws a RangeError when the header itself is cut short. */
 export type HeaderReader = (bytes: Uint8Array) => PhotoHeader | null;
-
-export const areaOf = (size: Size): number => size.width * size.height;
 
 /** The main picture of a file that also holds previews or tiles. */
 export const largestOf = (sizes: readonly Size[]): Size | null =>

@@ -6,9 +6,9 @@ import { applyPreset, paste, setStrength, tweak } from '../../domain/recipe/appl
 import { groups } from '../../domain/recipe/parameters';
 import { neutralRecipe } from '../../domain/recipe/recipe';
 import { pickGroups, valuesOf } from '../../domain/recipe/values';
+import { DAY } from '../../domain/units';
 import { sweep } from '../../storage/sweep';
 
-const DAY = 24 * 60 * 60 * 1000;
 const swap = { name: 'Swap.cube', bytes: swapCube };
 
 test('presets come back after a restart as they were, newest first', async () => {

@@ -9,10 +9,9 @@ import {
   type ExportOptions,
 } from '../../domain/export-options';
 import type { Edit } from '../../domain/library/edit';
-import { longEdge, type Size } from '../../domain/plane';
+import { areaOf, longEdge, type Size } from '../../domain/plane';
 import { problemOf, type Problem } from '../../domain/refusal';
 import type { Scene } from '../../engine/scene';
-import { areaOf } from '../../formats/photo/photo-header';
 import type { Core } from '../core';
 import type { Library } from '../library/library';
 import type { SceneLease } from '../scenes/scenes';

@@ -1,13 +1,13 @@
 import { fileStem, nameGiver } from '../../domain/collection/names';
 import { exportFormats, optionsInForce, type ExportOptions } from '../../domain/export-options';
 import type { Edit, StoredPhoto } from '../../domain/library/edit';
+import { areaOf } from '../../domain/plane';
 import { Refusal } from '../../domain/refusal';
 import { SerialQueue } from '../../domain/serial-queue';
 import { checkpoint, type Work } from '../../domain/work';
 import { CHANNELS } from '../../engine/raster';
 import { readMetadata } from '../../formats/exif/read-metadata';
 import { stemOf } from '../../formats/file-name';
-import { areaOf } from '../../formats/photo/photo-header';
 import { exportPhoto, type ExportSubject } from '../../imaging/export-photo';
 import type { FilePath } from '../../ports/files';
 import type { Core } from '../core';

@@ -1,0 +1,6 @@
+export const KILOBYTE = 1024;
+export const MEGABYTE = 1024 * KILOBYTE;
+export const GIGABYTE = 1024 * MEGABYTE;
+
+/** In milliseconds. */
+export const DAY = 24 * 60 * 60 * 1000;
