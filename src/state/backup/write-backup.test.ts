@@ -195,6 +195,15 @@ test('a preset that has lost its LUT does not push out the entry that holds it',
   expect([...phone.services.files.stored.values()]).toEqual([swapCube]);
 });
 
+test('a preset that has lost its LUT holds up the backup of no other', async () => {
+  const phone = await backedUpPhone([]);
+  await phone.import({ name: 'Swap.cube', bytes: swapCube });
+  phone.services.files.stored.clear();
+  await phone.save('Dusk');
+  await phone.wait();
+  expect(cloudNames(phone)).toEqual(['Dusk']);
+});
+
 test('however two phones take turns, every edit that was not edited over survives', async () => {
   const step = fc.tuple(fc.nat(1), fc.constantFrom('save', 'edit', 'backUp', 'restore'), fc.nat());
   const property = fc.asyncProperty(

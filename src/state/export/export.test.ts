@@ -53,6 +53,16 @@ describe('one photo', () => {
     expect(services.sharing.sheets).toEqual([saved]);
   });
 
+  test('leaves a copy behind only for an app that it was shared with', async () => {
+    const { app, open } = await phoneWith('a.jpg');
+    const [shared, unshared] = [await open(), await open()];
+    await shared.save();
+    await unshared.save();
+    await shared.run.share();
+    await Promise.all([shared.run.close(), unshared.run.close()]);
+    expect(await app.storage.files.list('outbox')).toMatchObject([{ name: 'a-edit.jpg' }]);
+  });
+
   test('makes one file however often Save is tapped', async () => {
     const { open, saved } = await phoneWith('a.jpg');
     const { save } = await open();

@@ -59,6 +59,13 @@ test('quick strokes build on each other, and each is one undo step', async () =>
   expect(await storedAt(10, 25, 50, 80)).toEqual([255, 255, 0, 255]);
 });
 
+test('Clear takes away a stroke that is still being stored', async () => {
+  const { masks, strokeDown, storedAt } = await openEditor();
+  strokeDown(0.2).finish();
+  await masks.clear();
+  expect(await storedAt(20)).toBeNull();
+});
+
 test('a snapping brush stops at an edge that a plain one crosses', async () => {
   const { strokeDown, storedAt } = await openEditor();
   strokeDown(0.45, { snaps: true }).finish();
