@@ -1,11 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { COLUMN_WIDTH, space } from './theme';
 import { themedStyles } from './theme-context';
+
+/** From this text size up, a display title would leave no room for the buttons beside it. */
+const LARGE_TEXT = 1.25;
 
 interface Props extends PropsWithChildren {
   readonly title: string;
@@ -26,6 +29,7 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_TEXT;
   const column = layout !== 'full' && styles.column;
   return (
     <SafeAreaView style={styles.screen}>
@@ -34,7 +38,7 @@ export function Screen({
           {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
           <Text
             role="heading"
-            variant={onBack ? 'title' : 'display'}
+            variant={onBack || isTextLarge ? 'title' : 'display'}
             numberOfLines={1}
             style={[styles.fill, !onBack && styles.leadingTitle]}
           >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
-import { radius, space } from './theme';
+import { radius, space, TOUCH_TARGET } from './theme';
 import { themedStyles } from './theme-context';
 import { Touchable } from './touchable';
 
@@ -46,9 +46,14 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
 }
 
 const useStyles = themedStyles((colors) => ({
-  group: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.raised },
-  // A longer name gets a wider segment, so that it breaks only when the whole row is full.
-  target: { flexGrow: 1, flexShrink: 1, padding: space.xs, borderRadius: radius.pill },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colors.raised,
+  },
+  // A longer name gets a wider segment, so that no name is broken.
+  target: { flexGrow: 1, padding: space.xs, borderRadius: radius.pill },
   segment: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.pill },
   checked: { backgroundColor: colors.text },
 }));

@@ -11,6 +11,10 @@ import { Slider } from '../../ui/slider';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useTextGrowth } from '../../ui/use-text-growth';
+
+/** Points. With less beside their label, the options go under it. */
+const ROOM_FOR_OPTIONS = 220;
 
 const frameLabels: Readonly<Record<FrameKind, string>> = {
   none: 'None',
@@ -22,12 +26,13 @@ const frames = frameKinds.map((value) => ({ value, label: frameLabels[value] }))
 const fullSize = { value: null, label: 'Full' };
 
 function Choice<Value>(props: ComponentProps<typeof Segmented<Value>>): ReactElement {
+  const flexBasis = ROOM_FOR_OPTIONS * useTextGrowth();
   return (
     <View style={styles.choice}>
       <Text aria-hidden variant="caption" style={styles.label}>
         {props.label}
       </Text>
-      <View style={styles.options}>
+      <View style={[styles.options, { flexBasis }]}>
         <Segmented {...props} />
       </View>
     </View>
@@ -118,5 +123,5 @@ const styles = StyleSheet.create({
   // As tall as the slider, so that the rows above stay put when the format changes.
   details: { minHeight: 48, justifyContent: 'center' },
   label: { minWidth: 48 },
-  options: { flexGrow: 1, flexBasis: 220 },
+  options: { flexGrow: 1, flexShrink: 1 },
 });

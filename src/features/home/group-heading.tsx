@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: space.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
 });

@@ -87,7 +87,7 @@ export const PresetChooser = observer(function PresetChooser({
             renderItem={renderTile}
           />
         ) : (
-          <Text variant="caption" tone="muted" centered>
+          <Text variant="caption" tone="muted" centered style={styles.ends}>
             Save or star a preset in the Editor to see it here.
           </Text>
         )}
