@@ -1,6 +1,6 @@
 import type { Limits } from '../../domain/limits';
 import type { ReadableFile } from '../../domain/readable-file';
-import { GIGABYTE, MEGABYTE } from '../../domain/units';
+import { GIGABYTE } from '../../domain/units';
 import { extensionOf, partsOf } from '../file-name';
 import type { FileResult } from '../imported-preset';
 import type { PresetFormat } from '../preset-format';
