@@ -3,16 +3,22 @@ import type { StoredPhoto } from '../../domain/library/edit';
 import { EditUnavailable } from '../../domain/library/edit-fault';
 import { Refusal } from '../../domain/refusal';
 import { loadLut, packLut, type LutAtlas } from '../../engine/lut-atlas';
+import type { Renderer } from '../../engine/renderer';
 import { parseCube } from '../../formats/cube/parse-cube';
 import { readPngHeader } from '../../formats/photo/png';
 import { convertPhoto } from '../../imaging/convert';
 import { decodePhoto, type DecodedPhoto } from '../../imaging/decode';
 import { openPreview, type OpenSource } from '../../imaging/open-source';
 import { preparePhoto } from '../../imaging/prepare-photo';
+import type { Services } from '../../ports/services';
 import type { FileKind } from '../../storage/file-store';
-import type { Core } from '../core';
+import type { Storage } from '../../storage/storage';
 
-export type SceneHost = Pick<Core, 'services' | 'storage' | 'renderer'>;
+export interface SceneHost {
+  readonly services: Services;
+  readonly storage: Storage;
+  readonly renderer: Renderer;
+}
 
 const parts = {
   lut: { label: 'LUT', remedy: 'Import its .cube file again, or choose another preset.' },
