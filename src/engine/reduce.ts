@@ -38,6 +38,7 @@ export function reducedImage(
     factor === 2 ? [FilterMode.Linear, MipmapMode.None] : [FilterMode.Nearest, MipmapMode.Nearest];
   const paint = skia.Paint();
   try {
+    paint.setAntiAlias(false);
     paint.setBlendMode(BlendMode.Src);
     const canvas = surface.getCanvas();
     for (const tile of tilesOf(region, Math.ceil(READ_EDGE / factor))) {
