@@ -25,6 +25,8 @@ test('Acceptance check 10: a JPEG exported with Torn paper has its frame', async
     const { name, bytes } = (await app.waitForFiles('library', count))[count - 1];
     return { name, pixels: await readPixels(bytes), tags: ExifReader.load(bytes) };
   };
+  const logged: string[] = [];
+  page.on('console', (message) => logged.push(message.text()));
   await app.open();
 
   await test.step('a file that is cut short, or no photo, is refused and leaves no edit', async () => {
@@ -93,5 +95,12 @@ test('Acceptance check 10: a JPEG exported with Torn paper has its frame', async
     await app.button('Export').click();
     await expect(page.getByText('Memory is low')).toBeVisible();
     expect((await save(3)).pixels.width).toBe(600);
+  });
+
+  await test.step('closed sheets, once collected, leave the renderer’s context alone', async () => {
+    await page.requestGC();
+    await app.button('Export').click();
+    expect(levelsApart(colorAt((await save(4)).pixels), SEA)).toBeLessThan(4);
+    expect(logged.filter((line) => line.includes('INVALID_OPERATION'))).toEqual([]);
   });
 });
