@@ -6,14 +6,15 @@ import { heicToJpeg } from './heic';
 
 /** In sizes of the file: enough that the gap fits in no older hole of the heap. */
 const GAP = 8;
-const LARGE_FILE = 16 * MEGABYTE;
+/** The gap adds to an export's peak. This much is still more than the hole of a 12 MP photo. */
+const WIDEST_GAP = 50 * MEGABYTE;
 
 /**
  * WebAssembly never gives memory back, and an export's image is a few bytes larger than its
  * original. With a gap left beside the original, it takes that one's place and the heap stays put.
  */
 function decode(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
-  const gap = globalThis.CanvasKit.Malloc(Uint8Array, GAP * Math.min(bytes.length, LARGE_FILE));
+  const gap = globalThis.CanvasKit.Malloc(Uint8Array, Math.min(GAP * bytes.length, WIDEST_GAP));
   try {
     return skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes));
   } finally {
