@@ -32,6 +32,14 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('Curves and Color follow the finger', async ({ app, page }) => {
+  await test.step('a mouse drags a row along without choosing from it, and wheels it back', async () => {
+    await drag(app.button('Cinema'), [0.5, 0.5], [-3, 0.5]);
+    await expect(app.button('My Presets')).toBeInViewport();
+    await expect(app.button('Basics')).toHaveAttribute('aria-pressed', 'true');
+    await page.mouse.wheel(0, -500);
+    await expect(app.button('Basics')).toBeInViewport();
+  });
+
   await test.step('a tap adds a curve point, a drag moves it, and dragging it off deletes it', async () => {
     await app.tab('Curves').click();
     const graph = page.getByRole('group', { name: 'Curve' });
@@ -42,6 +50,14 @@ test('Curves and Color follow the finger', async ({ app, page }) => {
     await drag(graph, [0.5, 0.28], [0.5, -0.4]);
     await expect(graph.getByRole('slider')).toHaveCount(2);
     await expectColor(app, [0.5, 0.5], GRAY);
+  });
+
+  await test.step('a tap above the black point lifts it', async () => {
+    const graph = page.getByRole('group', { name: 'Curve' });
+    await drag(graph, [0.04, 0.5]);
+    await expectAt(app, shade).toBeGreaterThan(140);
+    await expect(graph.getByRole('slider')).toHaveCount(2);
+    await app.button('Undo').click();
   });
 
   await test.step('the B curve moves blue alone, and one Undo takes the whole drag back', async () => {
@@ -79,6 +95,13 @@ test('Specials and Crop are placed on the photo itself', async ({ app }) => {
     await drag(app.preview, [0.5, 0.15], [0.5, 0.6]);
     await expectColor(app, [0.3, 0.05], GRAY);
     await expectAt(app, [0.3, 0.75]).toBeLessThan(105);
+  });
+
+  await test.step('with no drag, a tapped handle goes where the next tap falls', async () => {
+    await drag(app.preview, [0.5, 0.6]);
+    await drag(app.preview, [0.5, 0.2]);
+    await expectColor(app, [0.3, 0.75], GRAY);
+    await expectAt(app, [0.3, 0.05]).toBeLessThan(105);
     await app.button('Reset Specials').click();
   });
 
