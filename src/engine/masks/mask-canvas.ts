@@ -1,11 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Brush } from '../../domain/masking/brush';
 import type { Pixels } from '../../domain/pixels';
-import type { Rect } from '../../domain/plane';
+import type { Rect, Size } from '../../domain/plane';
 import { around, bitmapOf, passOf, whole, type Bitmap, type Generated, type Step } from '../layer';
 import { serialOf } from '../layer-cache';
-import { blankPixels, CHANNELS, imageFromPixels, pastePixels } from '../raster';
-import { allOf } from '../regions';
+import { blankPixels, CHANNELS, imageFromPixels, pastePixels, pixelsOfImage } from '../raster';
+import { reducedImage, reducedSize } from '../reduce';
+import { allOf, overlap, widened } from '../regions';
 import type { Renderer } from '../renderer';
 import type { Source } from '../scene';
 import { AlphaType, type SkiaApi } from '../skia';
@@ -20,6 +21,15 @@ const INVERT = `
     return float4(0.0, 0.0, 0.0, 1.0 - $mask.eval(at.pixel).a);
   }
 `;
+
+const SKETCH_REDUCTION = 2;
+
+/** The pixels of the sketch that a region of the mask falls on. */
+function covering(region: Rect, sketch: Size): Rect {
+  const [x, y] = [region.x, region.y].map((at) => Math.floor(at / SKETCH_REDUCTION));
+  const part = { x, y, ...reducedSize(region, SKETCH_REDUCTION) };
+  return overlap(widened(part, { x: 1, y: 1 }), allOf(sketch));
+}
 
 function cutOut({ width, data }: Pixels, region: Rect): Pixels {
   const part = blankPixels(region);
@@ -36,7 +46,8 @@ export class MaskCanvas {
   private readonly photo: Bitmap;
   /** Black, so they are the same premultiplied or not. */
   private readonly pixels: Pixels;
-  private snapshot: SkImage | null = null;
+  private readonly small: Pixels;
+  private readonly lent = new Map<Pixels, SkImage>();
 
   constructor(
     private readonly skia: SkiaApi,
@@ -45,12 +56,17 @@ export class MaskCanvas {
   ) {
     this.photo = bitmapOf(source.preview);
     this.pixels = blankPixels(this.photo.size);
+    this.small = blankPixels(reducedSize(this.photo.size, SKETCH_REDUCTION));
   }
 
   /** Lent until the next change. */
   get image(): SkImage {
-    this.snapshot ??= imageFromPixels(this.skia, this.pixels, AlphaType.Premul);
-    return this.snapshot;
+    return this.lend(this.pixels);
+  }
+
+  /** For the frames of a stroke, where sending the whole mask to the GPU would take too long. */
+  get sketch(): SkImage {
+    return this.lend(this.small);
   }
 
   copy(mask: SkImage): void {
@@ -68,23 +84,46 @@ export class MaskCanvas {
     this.apply({ name: 'invertMask', sksl: INVERT }, allOf(this.photo.size));
   }
 
-  /** Frees the lent image. */
+  /** Frees the lent images. */
   dispose(): void {
-    this.snapshot?.dispose();
-    this.snapshot = null;
+    this.lent.forEach((image) => image.dispose());
+    this.lent.clear();
   }
 
   private apply(step: Step, region: Rect): void {
-    const { size } = this.photo;
-    const before: Generated = {
-      kind: 'generated',
-      size,
-      name: 'maskCanvas',
-      key: serialOf(step),
-      generate: (skia, part) => imageFromPixels(skia, cutOut(this.pixels, part), AlphaType.Premul),
-    };
-    const pass = passOf(size, { ...step, inputs: { mask: around(before, 0), ...step.inputs } });
+    const inputs = { mask: around(this.asLayer(), 0), ...step.inputs };
+    const pass = passOf(this.photo.size, { ...step, inputs });
     pastePixels(this.pixels, this.renderer.paint(pass, region), region);
+
+    const part = covering(region, this.small);
+    const reduced = reducedImage(
+      this.skia,
+      { size: this.photo.size, readRegion: this.read },
+      SKETCH_REDUCTION,
+      part,
+    );
+    pastePixels(this.small, pixelsOfImage(reduced), part);
+    reduced.dispose();
     this.dispose();
+  }
+
+  private readonly read = (part: Rect): SkImage =>
+    imageFromPixels(this.skia, cutOut(this.pixels, part), AlphaType.Premul);
+
+  private asLayer(): Generated {
+    const generate: Generated['generate'] = (_, part) => this.read(part);
+    return {
+      kind: 'generated',
+      size: this.photo.size,
+      name: 'maskCanvas',
+      key: serialOf(generate),
+      generate,
+    };
+  }
+
+  private lend(pixels: Pixels): SkImage {
+    const image = this.lent.get(pixels) ?? imageFromPixels(this.skia, pixels, AlphaType.Premul);
+    this.lent.set(pixels, image);
+    return image;
   }
 }

@@ -66,7 +66,7 @@ export class MaskEditor {
   private openCanvas(begin: (canvas: MaskCanvas) => void): MaskCanvas | null {
     const { scene, core } = this.editor;
     if (!scene) return null;
-    const mask = this.draft ?? scene.mask;
+    const mask = this.unsaved.at(-1)?.image ?? scene.mask;
     const canvas = new MaskCanvas(core.services.skia, core.renderer, scene.source);
     this.unsaved.push(canvas);
     this.draw(canvas, () => {
@@ -80,7 +80,7 @@ export class MaskEditor {
   private draw(canvas: MaskCanvas, change: () => void): void {
     try {
       change();
-      this.showNewest();
+      this.showNewest('sketch');
     } catch (error) {
       this.close(canvas);
       this.editor.core.notices.fail(error, 'The selection could not be drawn');
@@ -111,7 +111,7 @@ export class MaskEditor {
     canvas.dispose();
   }
 
-  private showNewest(): void {
-    this.draft = this.unsaved.at(-1)?.image ?? null;
+  private showNewest(form: 'image' | 'sketch' = 'image'): void {
+    this.draft = this.unsaved.at(-1)?.[form] ?? null;
   }
 }
