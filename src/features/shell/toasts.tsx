@@ -38,21 +38,21 @@ function Toast({ notice, onDone }: { notice: Notice; onDone: () => void }): Reac
   );
 }
 
-/** Shows the app's latest notice. A stack of them would hide the photo. */
+/** A stack of notices would hide the photo, so only a failure or an offer outlasts the next one. */
 export function Toasts(): ReactElement {
   const { notices } = useApp();
-  useEffect(
-    () =>
-      notices.listen((notice) => {
-        const duration = notice.action || notice.detail ? READING_MS : GLANCE_MS;
-        const id = toast.custom(<Toast notice={notice} onDone={() => toast.dismiss(id)} />, {
-          duration,
-        });
-        AccessibilityInfo.announceForAccessibility(notice.message);
-      }),
-    [notices],
-  );
-  return <Toaster position="top-center" offset={TOP_OFFSET} visibleToasts={1} />;
+  useEffect(() => {
+    let dismissPassing: (() => void) | null = null;
+    return notices.listen((notice) => {
+      dismissPassing?.();
+      const duration = notice.action || notice.detail ? READING_MS : GLANCE_MS;
+      const dismiss = (): void => void toast.dismiss(id);
+      const id = toast.custom(<Toast notice={notice} onDone={dismiss} />, { duration });
+      dismissPassing = notice.action || notice.isFailure ? null : dismiss;
+      AccessibilityInfo.announceForAccessibility(notice.message);
+    });
+  }, [notices]);
+  return <Toaster position="top-center" offset={TOP_OFFSET} visibleToasts={2} gap={space.sm} />;
 }
 
 const styles = StyleSheet.create({
