@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { distance, nearestWithin, offsetBetween, shifted, type Point } from '../../domain/plane';
 import type { ValuePath } from '../../domain/recipe/recipe';
+import { useApp } from '../../state/app-context';
 import { HANDLE_REACH } from '../../ui/handle';
 import { usePhotoTouch, type Drag, type PhotoTouch } from './photo-touch';
 import type { PanelProps } from './tool';
@@ -29,6 +30,7 @@ interface Options extends PanelProps, Pick<PhotoTouch, 'pinch'> {
  */
 export function useHandles({ editor, handles, control, grabbedAt, pinch }: Options): string | null {
   const [chosen, setChosen] = useState<string | null>(null);
+  const { hints } = useApp().editing;
   const places = handles.map(({ at }) => at);
 
   const drag = (start: Point): Drag | null => {
@@ -48,7 +50,9 @@ export function useHandles({ editor, handles, control, grabbedAt, pinch }: Optio
       },
       end(interrupted): void {
         editor.endGesture();
-        setChosen(chooses && !interrupted ? held.label : null);
+        chooses &&= !interrupted;
+        setChosen(chooses ? held.label : null);
+        if (chooses) hints.offer('place');
       },
     };
   };

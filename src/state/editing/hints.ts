@@ -9,6 +9,7 @@ const hintTexts = {
   compare: 'Hold the photo to see the original',
   strength: 'Tap the preset again to set its strength',
   reset: 'Double-tap a slider to reset it',
+  place: 'Drag the handle, or tap where it should go',
 };
 
 const seenHints = defineSetting('seenHints', type('string[]'), []);
