@@ -48,7 +48,7 @@ function lightFor(tone: Percentile): Partial<Basic> {
   return {
     contrast: clamp(80 * (0.45 - (tone(0.8) - tone(0.2))), 0, 25),
     highlights: clamp(220 * (0.76 - tone(0.93)), -55, 0),
-    shadows: clamp(250 * (0.22 - tone(0.2)), 0, 45),
+    shadows: clamp(400 * (0.24 - tone(0.2)), 0, 55),
     whites: clamp(250 * (0.97 - tone(0.998)), 0, 50),
     blacks: clamp(300 * (0.02 - tone(0.004)), -50, 0),
   };
